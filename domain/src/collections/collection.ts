@@ -1,0 +1,59 @@
+import { object, type InferType } from 'yup';
+import { SHIFTS } from '../calendar/shifts.js';
+import { pageQuerySchema } from '../http/page.js';
+import {
+  clrField,
+  fatField,
+  litresField,
+  MILK_TYPES,
+  rateField,
+  snfField,
+} from '../milk/readings.js';
+import {
+  choiceField,
+  dayField,
+  flagField,
+  idField,
+  instantField,
+  syncedFields,
+} from '../validation/fields.js';
+
+const TYPED_READINGS = ['snf', 'clr'] as const;
+/** Which of SNF and CLR the collector typed. The other was derived from it. */
+export type TypedReading = (typeof TYPED_READINGS)[number];
+
+export const collectionSchema = object({
+  ...syncedFields,
+  milkmanId: idField(),
+  date: dayField(),
+  shift: choiceField(SHIFTS),
+  milkType: choiceField(MILK_TYPES),
+  qtyL: litresField(),
+  fat: fatField(),
+  snf: snfField(),
+  clr: clrField(),
+  typedReading: choiceField(TYPED_READINGS).default('snf'),
+  rate: rateField(),
+  rateOverridden: flagField(false),
+  corrected: flagField(false),
+  /** When the entry was first saved. Defaults to its first `updatedAt`. */
+  createdAt: instantField().optional(),
+});
+export type CollectionWrite = InferType<typeof collectionSchema>;
+
+/** One milkman's milk of one type, in one shift. */
+export interface Collection extends CollectionWrite {
+  createdAt: string;
+  amount: number;
+  billId: string | null;
+  /** Set while the entry is in a final bill, which locks it. */
+  finalBillNumber: string | null;
+}
+
+export const collectionQuerySchema = pageQuerySchema.shape({
+  from: dayField().default('2000-01-01'),
+  to: dayField().default('2099-12-31'),
+  milkmanId: idField().optional(),
+  deleted: flagField(false),
+});
+export type CollectionQuery = InferType<typeof collectionQuerySchema>;
