@@ -29,7 +29,8 @@ export const GRID_COLUMNS = {
 export const BETWEEN_STEPS_RULES = ['exact', 'lower', 'nearest'] as const;
 export type BetweenSteps = (typeof BETWEEN_STEPS_RULES)[number];
 
-export const factorField = () => decimalField(4, { min: -999, max: 999 }, 'factor_out_of_range');
+export const FACTOR_RANGE = { min: -999, max: 999 };
+export const factorField = () => decimalField(4, FACTOR_RANGE, 'factor_out_of_range');
 
 // A column is an SNF or a CLR. CLR has the wider range; the chart checks SNF columns itself.
 const cellSchema = object({ fat: fatField(), col: clrField(), rate: rateField() });

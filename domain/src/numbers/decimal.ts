@@ -27,3 +27,15 @@ export interface Range {
 export function isWithin(value: number, range: Range): boolean {
   return value >= range.min && value <= range.max;
 }
+
+export function rangeOf(values: readonly number[]): Range {
+  return {
+    min: values.reduce((least, value) => Math.min(least, value), Infinity),
+    max: values.reduce((most, value) => Math.max(most, value), -Infinity),
+  };
+}
+
+/** The middle value, or 0 of none. */
+export function median(values: readonly number[]): number {
+  return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
+}

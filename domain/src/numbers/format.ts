@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import type { Range } from './decimal.js';
 
 /** Groups as 12,34,567. `Intl` is not used because its grouping varies with the Android version. */
 function groupInLakhs(digits: string): string {
@@ -27,4 +28,9 @@ export function formatReading(reading: number): string {
 /** A rate without its rupee sign: 38.00 */
 export function formatRate(rate: number): string {
   return Big(rate).toFixed(2);
+}
+
+/** 3.0–6.0, or one reading when both ends are the same. */
+export function formatRange({ min, max }: Range): string {
+  return min === max ? formatReading(min) : `${formatReading(min)}–${formatReading(max)}`;
 }

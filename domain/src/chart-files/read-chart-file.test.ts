@@ -1,0 +1,212 @@
+import { describe, expect, test } from 'vitest';
+import { fileText } from './file-text.js';
+import { readChartFile } from './read-chart-file.js';
+
+const read = (text, answers) => readChartFile({ size: text.length, text }, answers);
+const cellsIn = (text, answers) => {
+  const reading = read(text, answers);
+  return reading.rates?.cells.map(({ fat, col, rate }) => [fat, col, rate]) ?? reading;
+};
+
+const CLEAN = 'FAT/SNF,8.4,8.5\n3.9,37.35,37.6\n4.0,37.75,38\n';
+const RATES = [
+  [3.9, 8.4, 37.35],
+  [3.9, 8.5, 37.6],
+  [4, 8.4, 37.75],
+  [4, 8.5, 38],
+];
+
+test.each([
+  ['a clean grid', CLEAN],
+  ['SNF down the side', 'SNF/FAT,3.9,4.0\n8.4,37.35,37.75\n8.5,37.6,38'],
+  ['SNF down the side, under the usual corner', 'FAT/SNF,3.9,4.0\n8.4,37.35,37.75\n8.5,37.6,38'],
+  ['steps in falling order', 'FAT/SNF,8.5,8.4\n4.0,38,37.75\n3.9,37.6,37.35'],
+  ['an empty corner', ',8.4,8.5\n3.9,37.35,37.6\n4.0,37.75,38'],
+  ['a zero in the corner', '0,8.4,8.5\n3.9,37.35,37.6\n4.0,37.75,38'],
+  [
+    'a grid away from the corner of the sheet',
+    ',,,\n,,FAT,8.4,8.5\n,,3.9,37.35,37.6\n,,4,37.75,38',
+  ],
+  ['serial numbers', 'Sr,FAT,8.4,8.5\n1,3.9,37.35,37.6\n2,4.0,37.75,38'],
+  ['a heading above the steps', 'FAT,SNF,\n,8.4,8.5\n3.9,37.35,37.6\n4.0,37.75,38'],
+  ['a column of remarks', 'FAT,8.4,8.5,Remarks\n3.9,37.35,37.6,new\n4.0,37.75,38,'],
+  ['semicolons and decimal commas', 'FAT;8,4;8,5\n3,9;37,35;37,6\n4,0;37,75;38'],
+  ['quoted decimal commas', 'FAT,"8,4","8,5"\n"3,9","37,35","37,6"\n4,"37,75",38'],
+  ['tabs', CLEAN.replaceAll(',', '\t')],
+  ['bars', CLEAN.replaceAll(',', ' | ')],
+  ['aligned spaces', CLEAN.replaceAll(',', '   ')],
+  ['mixed line ends', 'FAT,8.4,8.5\r\n3.9,37.35,37.6\r4.0,37.75,38\n'],
+  [
+    'titles and footnotes',
+    `Rates from 01-01-2027\nSociety code,4512\n\n${CLEAN}\n1,Sour milk is refused\nPage,1`,
+  ],
+  ['a repeated header', 'FAT,8.4,8.5\n3.9,37.35,37.6\n\nFAT,8.4,8.5\n4.0,37.75,38'],
+  ['columns continued below', 'FAT,8.4\n3.9,37.35\n4.0,37.75\nFAT,8.5\n3.9,37.6\n4.0,38'],
+  ['a row of averages', `${CLEAN}Average,37.55,37.8`],
+  ['Hindi', 'फैट/एसएनएफ,८.४,८.५\n३.९,३७.३५,३७.६\n४.०,३७.७५,३८'],
+  ['currency and percent marks', 'Fat %,8.4%,8.5 %\n3.9%,₹ 37.35,Rs. 37.60\n4%,?37.75,38/-'],
+  ['float noise', 'FAT,8.4000000000000004,8.5\n3.8999999999999999,37.349998,37.6\n4,37.75,38'],
+  ['a list', 'fat,snf,rate\n3.9,8.4,37.35\n3.9,8.5,37.6\n4,8.4,37.75\n4,8.5,38'],
+  [
+    'a list in another order, with extras',
+    'No,Price (Rs/L),SNF %,Note,FAT %\n1,37.35,8.4,,3.9\n2,37.6,8.5,as before,3.9\n3,37.75,8.4,,4\n4,38,8.5,,4',
+  ],
+  [
+    'a list with Hindi headings',
+    'वसा,एस.एन.एफ.,दर\n3.9,8.4,37.35\n3.9,8.5,37.6\n4,8.4,37.75\n4,8.5,38',
+  ],
+  [
+    'a list with a derived CLR',
+    'FAT,CLR,SNF,Rate\n3.9,28.9,8.4,37.35\n3.9,29.3,8.5,37.6\n4,28.8,8.4,37.75\n4,29.2,8.5,38',
+  ],
+  ['a list without headings', '8.4,37.35,3.9\n8.5,37.6,3.9\n8.4,37.75,4\n8.5,38,4'],
+  [
+    'a list that repeats a rate',
+    'fat,snf,rate\n3.9,8.4,37.35\n3.9,8.5,37.6\n4,8.4,37.75\n4,8.5,38\n4,8.5,38.00',
+  ],
+])('%s gives the same rates', (_, text) => {
+  expect(cellsIn(text)).toEqual(RATES);
+});
+
+test('the UTF-16 that Excel saves gives the same rates', () => {
+  expect(cellsIn(fileText(Buffer.from(`\ufeff${CLEAN}`, 'utf16le')))).toEqual(RATES);
+});
+
+test.each(['', '0', '0.00', '-', '—'])('%j means no rate', (mark) => {
+  expect(cellsIn(`FAT/SNF,8.4,8.5\n4.0,${mark},38`)).toEqual([[4, 8.5, 38]]);
+});
+
+test('LR is another name for CLR', () => {
+  expect(read('FAT,LR,Rate\n4,27,35\n4,28,36').rates.mode).toBe('fat_clr');
+});
+
+test('FAT and rate alone pay the same at all 51 SNF steps', () => {
+  const rates = read('fat,rate\n4.0,38').rates.cells.map((cell) => cell.rate);
+  expect(rates).toEqual(Array(51).fill(38));
+});
+
+test('steps outside the allowed range are left out with a notice', () => {
+  expect(read(`${CLEAN}1.5,20,21\n1.6,21,22`).notices).toEqual([
+    { code: 'file_steps_left_out', details: { axis: 'FAT', text: '1.5–1.6' } },
+  ]);
+});
+
+test('a rate with a third decimal is rounded with a notice', () => {
+  expect(read('FAT/SNF,8.5\n4.0,37.125')).toMatchObject({
+    rates: { cells: [{ rate: 37.13 }] },
+    notices: [{ code: 'file_rates_rounded' }],
+  });
+});
+
+describe('when both axes could be FAT', () => {
+  const body = ',9.0,9.1\n7.0,60,61\n7.1,62,63';
+
+  test('the corner decides', () => {
+    expect(read(`SNF/FAT${body}`).rates.fatSteps).toEqual([9, 9.1]);
+  });
+
+  test('arrows in the corner decide', () => {
+    expect(read(`SNF → FAT ↓${body}`).rates.fatSteps).toEqual([7, 7.1]);
+  });
+
+  test('an SNF past 11 does not turn a labelled chart round', () => {
+    expect(read('FAT/SNF,9.0,11.5\n7.0,60,61\n7.1,62,63').rates.fatSteps).toEqual([7, 7.1]);
+  });
+
+  test('without labels the owner is asked', () => {
+    expect(read(body).kind).toBe('which_is_fat');
+  });
+
+  test('the answer decides', () => {
+    expect(read(body, { fatPlace: 'first' }).rates.fatSteps).toEqual([7, 7.1]);
+  });
+});
+
+describe.each([
+  ['a type column', 'Type,FAT,SNF,Rate\nCow,4,8.5,38\nभैंस,5.5,9,55'],
+  ['a rate column each', 'FAT,SNF,Cow rate,Buffalo rate\n4,8.5,38,\n5.5,9,,55'],
+  ['a titled grid each', 'Cow milk\nFAT/SNF,8.5\n4,38\nBuffalo milk\nFAT/SNF,9\n5.5,55'],
+])('two milk types with %s', (_, text) => {
+  test('are not merged', () => {
+    expect(read(text)).toEqual({ kind: 'which_milk', choices: ['cow', 'buffalo'] });
+  });
+
+  test('give the rates of the one chosen', () => {
+    expect(cellsIn(text, { milk: 'buffalo' })).toEqual([[5.5, 9, 55]]);
+  });
+});
+
+test.each([
+  [
+    'a letter in a rate',
+    CLEAN.replace('37.75', '37.7S'),
+    'file_bad_rate',
+    { line: 3, text: '37.7S' },
+  ],
+  [
+    'a negative rate',
+    CLEAN.replace('38', '-38'),
+    'file_rate_out_of_range',
+    { line: 3, text: '-38' },
+  ],
+  [
+    'a letter in the first row head',
+    CLEAN.replace('3.9', '3.g'),
+    'file_bad_step',
+    { line: 2, text: '3.g' },
+  ],
+  [
+    'a letter in the last row head',
+    CLEAN.replace('4.0', '4.O'),
+    'file_bad_step',
+    { line: 3, text: '4.O' },
+  ],
+  [
+    'a letter in a column head',
+    CLEAN.replace('8.4', 'B.4'),
+    'file_bad_step',
+    { line: 1, text: 'B.4' },
+  ],
+  [
+    'a row without a head',
+    CLEAN.replace('4.0', ''),
+    'file_missing_step',
+    { line: 3, text: '37.75' },
+  ],
+  [
+    'a rate past the last column',
+    CLEAN.replace('38', '38,39'),
+    'file_missing_step',
+    { text: '39' },
+  ],
+  ['a step in hundredths', CLEAN.replace('3.9', '3.95'), 'file_step_too_fine', { text: '3.95' }],
+  ['two rates for a cell', `${CLEAN}4.0,37.75,39`, 'file_two_rates', { line: 4, firstLine: 3 }],
+  ['two rate columns', 'FAT,Old rate,New rate\n4,37,38', 'file_unclear_columns', { line: 1 }],
+  ['a list without FAT', 'SNF,Rate\n8.4,37\n8.5,38', 'file_no_fat_column', { line: 1 }],
+  ['a grid without its header', '3.9,37,38\n4.0,39,40', 'file_no_headings', { line: 1 }],
+  ['FAT without its point', 'FAT/SNF,8.4,8.5\n39,37,38\n40,39,40', 'file_axes_out_of_range', {}],
+  [
+    'a hole between spaces',
+    'FAT 8.4 8.5\n3.9 37.35 37.6\n4.0     38',
+    'file_uneven_spaces',
+    { line: 3 },
+  ],
+  ['an unclosed quote', `${CLEAN}"4.1,38,39\n4.2,39,40`, 'file_open_quote', { line: 4 }],
+])('%s is refused with its place', (_, text, code, details) => {
+  expect(read(text).problem).toMatchObject({ code, details });
+});
+
+test.each([
+  ['an empty file', ' \n,,,\n', 'file_empty'],
+  ['a workbook', 'PK\x03\x04xl/workbook.xml', 'file_is_workbook'],
+  ['an old workbook', fileText(Buffer.from('d0cf11e0a1b11ae1', 'hex')), 'file_is_workbook'],
+  ['a letter', 'Dear members, the rates will change soon.', 'file_has_no_chart'],
+])('%s is refused by name', (_, text, code) => {
+  expect(read(text).problem.code).toBe(code);
+});
+
+test('a file past 2 MB is refused unread', () => {
+  expect(readChartFile({ size: 2 * 1024 * 1024 + 1, text: '' }).problem.code).toBe(
+    'file_too_large',
+  );
+});
