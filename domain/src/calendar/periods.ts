@@ -9,6 +9,8 @@ export interface Period {
   to: Day;
 }
 
+export const ALL_TIME: Period = { from: '2000-01-01', to: '2099-12-31' };
+
 export const periodSchema = object({
   from: dayField(),
   to: dayField().test('order', problem('period_backwards'), (to, context) => {

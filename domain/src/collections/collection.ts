@@ -1,4 +1,5 @@
 import { object, type InferType } from 'yup';
+import { ALL_TIME } from '../calendar/periods.js';
 import { SHIFTS } from '../calendar/shifts.js';
 import { pageQuerySchema } from '../http/page.js';
 import {
@@ -51,8 +52,8 @@ export interface Collection extends CollectionWrite {
 }
 
 export const collectionQuerySchema = pageQuerySchema.shape({
-  from: dayField().default('2000-01-01'),
-  to: dayField().default('2099-12-31'),
+  from: dayField().default(ALL_TIME.from),
+  to: dayField().default(ALL_TIME.to),
   milkmanId: idField().optional(),
   deleted: flagField(false),
 });

@@ -20,6 +20,8 @@ const ROLES_BY_PERMISSION = {
   sell: ['owner', 'sales'],
   /** Customers and suppliers. */
   readParties: ['owner', 'accountant', 'sales'],
+  /** The business's own account, which goes on bills and invoices. */
+  readBusinessBank: ['owner', 'accountant', 'sales'],
   /** The profile, the team and the plan. */
   manageBusiness: ['owner'],
 } as const satisfies Record<string, readonly Role[]>;

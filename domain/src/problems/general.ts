@@ -19,6 +19,7 @@ export const generalProblems = {
   fat_out_of_range: 'FAT must be from 2.0 to 13.0.',
   snf_out_of_range: 'SNF must be from 6.0 to 11.0.',
   clr_out_of_range: 'CLR must be from 0 to 45.',
+  clr_gives_bad_snf: 'This CLR gives an SNF outside 6.0 to 11.0.',
   clr_column_out_of_range: 'A CLR column must be from 15 to 45.',
   step_out_of_range: 'A step must be from 0.1 to 5.',
   range_backwards: 'This cannot be below the start of the range.',
@@ -48,6 +49,5 @@ export const generalProblems = {
   clock_ahead: "This device's clock is ahead. Set the right date and time.",
   future_date: 'Milk cannot be entered for a future date.',
   unknown_milkman: 'This milkman is not on the list. Pick another.',
-  milkman_has_history: 'This milkman has entries or payments. Deactivate them instead.',
   entry_in_final_bill: 'This entry is in final bill {{billNumber}}. Cancel the bill to change it.',
 };

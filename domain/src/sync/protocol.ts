@@ -14,9 +14,6 @@ export interface RecordByKind {
 }
 export type WriteKind = keyof RecordByKind;
 
-/** In the order they are applied: a milkman comes before his entries. */
-export const WRITE_KINDS = ['milkman', 'collection'] as const satisfies WriteKind[];
-
 export interface SyncedRecord {
   id: string;
   updatedAt: string;
@@ -30,8 +27,9 @@ export const pushSchema = object({
     .max(LIMITS.writesPerPush, problem('too_many_writes')),
 });
 
+/** The record is null when the sender's role may no longer read it. */
 export type WriteResult<Stored = RecordByKind[WriteKind]> =
-  | { status: number; record: Stored; error?: undefined }
+  | { status: number; record: Stored | null; error?: undefined }
   | { status: number; error: ErrorBody; record?: undefined };
 
 export interface PushAnswer {

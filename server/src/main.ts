@@ -1,0 +1,16 @@
+import { readConfig, StartupError } from './config.js';
+import { createServer } from './create-server.js';
+import { smtpMailer } from './mail/mailer.js';
+
+try {
+  const config = readConfig(process.env);
+  const server = await createServer({
+    config,
+    mailer: smtpMailer(config.smtpUrl, config.mailFrom),
+  });
+  await server.enableShutdownHooks().listen(config.port);
+} catch (error) {
+  if (!(error instanceof StartupError)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}
