@@ -15,6 +15,8 @@ export * from './charts/re-rating.js';
 export * from './collections/collection.js';
 export * from './collections/history.js';
 export * from './collections/totals.js';
+export * from './counter/typed-values.js';
+export * from './counter/typing.js';
 export * from './http/page.js';
 export * from './http/server-address.js';
 export * from './limits.js';

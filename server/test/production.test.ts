@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { bearer, clientOf, signInAt } from './support/client.js';
+import { signInAt } from './support/client.js';
 import { aMilkman, anEntry, dairyWithMilkman, pushed, saved } from './support/dairy.js';
 import { spawnProduction, startProduction } from './support/production-server.js';
 import { server, sql } from './support/server.js';
@@ -52,7 +52,7 @@ test('the log holds no code, token or account number, even after a database erro
 test('a server killed in mid-batch keeps all that it acknowledged', async () => {
   const { owner, milkman } = await dairyWithMilkman();
   const running = await startProduction();
-  const phone = clientOf(running.url, bearer(owner.accessToken));
+  const phone = await signInAt(running, owner.email);
   const acknowledged = [];
   async function pushBatch() {
     const results = await pushed(

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { server, signIn } from './server.js';
 
-const anHourAgo = () => new Date(server.clock.time - 3_600_000).toISOString();
-
-export const synced = (fields) => ({ id: randomUUID(), updatedAt: anHourAgo(), ...fields });
+export const synced = (fields) => ({
+  id: randomUUID(),
+  updatedAt: '2026-01-01T02:00:00.000Z',
+  ...fields,
+});
 
 /** A later version of a record. */
 export const corrected = (record, changes) => ({
