@@ -5,7 +5,10 @@ import type { ChartMilkType, ChartSummary } from './chart.js';
 type Scheduled = Pick<ChartSummary, 'milkType' | 'isDefault' | 'startDate' | 'startShift'>;
 
 /** Null for a chart that has always applied. */
-export function chartStart({ startDate, startShift }: Scheduled): DatedShift | null {
+export function chartStart({
+  startDate,
+  startShift,
+}: Omit<Scheduled, 'milkType'>): DatedShift | null {
   return startDate && startShift ? { date: startDate, shift: startShift } : null;
 }
 

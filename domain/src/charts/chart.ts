@@ -63,6 +63,12 @@ const chartFields = object({
 });
 export type ChartWrite = InferType<typeof chartFields>;
 
+export const newChartSchema = chartFields.pick(['name', 'milkType', 'mode']);
+export type NewChart = InferType<typeof newChartSchema>;
+
+export const chartDetailsSchema = chartFields.pick(['name', 'milkType', 'betweenSteps']);
+export type ChartDetails = InferType<typeof chartDetailsSchema>;
+
 export const chartSchema = wholeRecordRules(chartFields, (chart) => {
   if ((chart.startDate === null) !== (chart.startShift === null)) {
     return { field: 'startDate', code: 'chart_start_incomplete' };

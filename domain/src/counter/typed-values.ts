@@ -14,7 +14,7 @@ import { amountFor, isWithin, roundTo } from '../numbers/decimal.js';
 import { formatRate, formatReading } from '../numbers/format.js';
 import { typedNumber } from '../numbers/typed-number.js';
 import type { ProblemCode } from '../problems/problem.js';
-import { emptyTyping, shownText, type EntryField, type Typing } from './typing.js';
+import { emptyTyping, finishesItself, shownText, type EntryField, type Typing } from './typing.js';
 
 const RULES = {
   litres: { places: 2, range: LITRES_RANGE, problem: 'litres_out_of_range' },
@@ -66,6 +66,13 @@ export function typedValues(typing: Typing, context: PricingContext): TypedValue
   const litres = valueOf(typing, 'litres');
   const amount = litres && rate && amountFor(litres, rate);
   return { litres, readings, lookup, rateOverridden, rate, amount, problems };
+}
+
+/** The first field that is out of range for good. One still being typed may yet come into range. */
+export function settledBadField({ field, keys }: Typing, problems: TypedValues['problems']) {
+  return (Object.keys(problems) as EntryField[]).find(
+    (name) => name !== field || finishesItself(keys[name]),
+  );
 }
 
 function readingsOf(typing: Typing, { constants, original }: PricingContext): Readings | null {

@@ -43,6 +43,12 @@ export function withKeys(typing: Typing, keys: Partial<Typing['keys']>): Typing 
   return { ...typing, keys: { ...typing.keys, ...keys }, replacing: false };
 }
 
+/** Switches between typing SNF and typing CLR, which empties both. */
+export function withTypedReading(typing: Typing, typedReading: TypedReading): Typing {
+  const field = typing.field === typing.typedReading ? typedReading : typing.field;
+  return { ...typing, field, typedReading, keys: { ...typing.keys, snf: '', clr: '' } };
+}
+
 export function askReadingsAgain(typing: Typing, slip: TypingSlip): Typing {
   return { ...withKeys(typing, { fat: '', snf: '', clr: '' }), field: 'fat', slip };
 }

@@ -4,6 +4,10 @@ import { decimalField } from '../validation/fields.js';
 export const MILK_TYPES = ['cow', 'buffalo', 'mixed'] as const;
 export type MilkType = (typeof MILK_TYPES)[number];
 
+export function nextMilkType(milkType: MilkType): MilkType {
+  return MILK_TYPES[MILK_TYPES.indexOf(milkType) + 1] ?? MILK_TYPES[0];
+}
+
 export interface Readings {
   fat: number;
   snf: number;

@@ -8,13 +8,11 @@ export const milkmanDetailsSchema = object({
   address: noteField(),
   bankAccount: bankAccountField(),
   ifsc: ifscField(),
+  active: flagField(true),
 });
 export type MilkmanDetails = InferType<typeof milkmanDetailsSchema>;
 
-export const milkmanSchema = milkmanDetailsSchema.shape({
-  ...syncedFields,
-  active: flagField(true),
-});
+export const milkmanSchema = milkmanDetailsSchema.shape(syncedFields);
 export type MilkmanWrite = InferType<typeof milkmanSchema>;
 
 export interface Milkman extends MilkmanWrite {
