@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { Notice } from './Notice';
+
+export function toast(text: string, tone: 'good' | 'bad' = 'good'): void {
+  Toast.show({ type: tone, text1: text, visibilityTime: tone === 'bad' ? 6000 : 2500 });
+}
+
+const drawToast = ({ type, text1 = '', isVisible }: ToastConfigParams<unknown>) => (
+  <View className="w-full max-w-xl px-3">
+    {isVisible && <Notice tone={type === 'bad' ? 'bad' : 'good'} text={text1} />}
+  </View>
+);
+
+/** Toasts sit under the header, so that they cover neither Back nor a main button. */
+export function ToastHost() {
+  const { top } = useSafeAreaInsets();
+  return <Toast type="good" config={{ good: drawToast, bad: drawToast }} topOffset={top + 56} />;
+}

@@ -1,0 +1,79 @@
+import type { Page } from '@dohani/domain';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { useServices } from '@/store/hooks';
+import { Button, type ButtonProps } from '../buttons/Button';
+import { useAction } from '../buttons/use-action';
+import { EmptyState, type EmptyStateProps } from '../feedback/EmptyState';
+import { Loaded, type Query } from '../feedback/Loaded';
+import { Icon } from '../Icon';
+
+export type Items<Item> = Item[] | Page<Item> | { pages: Page<Item>[] };
+
+export function itemsIn<Item>(data: Items<Item> | undefined): Item[] {
+  if (!data || Array.isArray(data)) return data ?? [];
+  return 'pages' in data ? data.pages.flatMap((page) => page.items) : data.items;
+}
+
+interface Props<Item> {
+  query: Query<Items<Item>> & { hasNextPage?: boolean; fetchNextPage?: () => unknown };
+  /** `previous` lets a row start a new group. */
+  row: (item: Item, previous: Item | undefined) => ReactElement;
+  keep?: (item: Item) => boolean;
+  header?: ReactElement;
+  empty: EmptyStateProps;
+  add?: Pick<ButtonProps, 'label' | 'onPress'> | false;
+}
+
+/** A list with its loading, failed and empty states, pull-to-refresh, paging and Add button. */
+export function List<Item>({ query, row, keep = () => true, header, empty, add }: Props<Item>) {
+  const { session } = useServices();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const adding = useAction(add ? add.onPress : undefined);
+
+  async function refresh() {
+    setIsRefreshing(true);
+    await Promise.all([session.sync?.run(), query.refetch()]);
+    setIsRefreshing(false);
+  }
+
+  function draw(data: Items<Item>) {
+    const items = itemsIn(data).filter(keep);
+    return (
+      <View className="flex-1">
+        <FlashList
+          data={items}
+          tabIndex={0}
+          renderItem={({ item, index }) => row(item, items[index - 1])}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            <EmptyState {...empty}>
+              {add && <Button icon="add" {...add} />}
+              {empty.children}
+            </EmptyState>
+          }
+          contentContainerStyle={{ paddingBottom: add ? 88 : 12 }}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshing={isRefreshing}
+          onRefresh={() => void refresh()}
+          onEndReached={() => query.hasNextPage && query.fetchNextPage?.()}
+        />
+        {add && items.length > 0 && (
+          <Pressable
+            role="button"
+            aria-label={add.label}
+            onPress={adding.run}
+            className="absolute bottom-4 right-4 h-14 w-14 items-center justify-center rounded-full bg-ink active:opacity-70"
+          >
+            <Icon name="add" size={28} tone="surface" />
+          </Pressable>
+        )}
+      </View>
+    );
+  }
+
+  return <Loaded query={query}>{draw}</Loaded>;
+}

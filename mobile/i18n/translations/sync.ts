@@ -1,0 +1,38 @@
+export const sync = {
+  title: ['Sync', 'सिंक'],
+  now: ['Sync now', 'अभी सिंक करें'],
+  last: ['Last sync {{time}}', 'आखिरी सिंक {{time}}'],
+  never: ['Never synced', 'कभी सिंक नहीं हुआ'],
+  badge: ['{{total}} not sent', '{{total}} भेजना बाकी'],
+  badgeAttention: ['{{total}} to check', '{{total}} जांचना है'],
+  allSent: ['Everything is sent', 'सब कुछ भेजा जा चुका है'],
+  allSentHint: [
+    'What you save without a network waits here, and goes by itself.',
+    'बिना नेटवर्क सेव की गई एंट्री यहां रुकती हैं और अपने आप चली जाती हैं।',
+  ],
+  failed: ['Refused', 'नामंज़ूर'],
+  retry: ['Retry', 'फिर भेजें'],
+  loadingOlder: ['Loading older records', 'पुराने रिकॉर्ड आ रहे हैं'],
+  olderNeedsNetwork: [
+    'Older records are not on this device. Connect to load them.',
+    'पुराने रिकॉर्ड इस डिवाइस पर नहीं हैं। नेटवर्क आने पर लोड होंगे।',
+  ],
+  discard: ['Discard', 'छोड़ दें'],
+  discardTitle: ['Discard this change?', 'यह बदलाव छोड़ दें?'],
+  discardEdit: ["The server's version will be put back.", 'सर्वर वाली जानकारी वापस आ जाएगी।'],
+  discardNew: [
+    'It was never stored on the server, and will be gone for good.',
+    'यह सर्वर पर कभी नहीं पहुंचा, और हमेशा के लिए मिट जाएगा।',
+  ],
+  replaced: [
+    'Someone changed this later, so your change was replaced.',
+    'किसी ने इसे बाद में बदला, इसलिए आपका बदलाव हट गया।',
+  ],
+  yours: ['Yours', 'आपका'],
+  kept: ['Now', 'अब'],
+  seen: ['I have seen this', 'देख लिया'],
+  deleted: ['Deleted', 'हटाया गया'],
+  first: ['Getting your dairy ready', 'आपकी डेयरी तैयार हो रही है'],
+  firstHint: ['After this, Dohani works without a network.', 'इसके बाद दोहनी बिना नेटवर्क भी चलेगी।'],
+  received: ['{{total}} records received', '{{total}} रिकॉर्ड आ गए'],
+} as const;
