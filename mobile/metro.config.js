@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+// The web version's SQLite.
+config.resolver.assetExts.push('wasm');
+
+// NativeWind's rem is 14 on a phone unless it is told otherwise.
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

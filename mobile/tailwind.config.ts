@@ -1,0 +1,12 @@
+import type { Config } from 'tailwindcss';
+import { PALETTES } from './constants/colours';
+
+export default {
+  content: ['./{app,routes,features,components}/**/*.{ts,tsx}'],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    // These replace Tailwind's own colours, so that only ours can be named.
+    colors: Object.fromEntries(Object.keys(PALETTES.light).map((name) => [name, `var(--${name})`])),
+  },
+} satisfies Config;
