@@ -3,9 +3,6 @@ import { connectOrExplain } from '@dohani/server';
 
 const given = new URL(process.env.DATABASE_URL ?? 'mysql://root@127.0.0.1:3306');
 
-/** The database that DATABASE_URL names, if it names one. */
-export const givenDatabaseName = given.pathname.slice(1);
-
 function urlOf(name: string): string {
   const url = new URL(given);
   url.pathname = `/${name}`;
@@ -17,10 +14,12 @@ async function onServer(statement: string, name: string): Promise<void> {
   await connection.query(statement, [name]).finally(() => connection.end());
 }
 
-export async function createDatabase(name: string) {
+async function createDatabase(name: string) {
   await onServer('CREATE DATABASE IF NOT EXISTS ??', name);
   return { url: urlOf(name), drop: () => onServer('DROP DATABASE ??', name) };
 }
+
+export const devDatabase = () => createDatabase(given.pathname.slice(1) || 'dohani_dev');
 
 export const scratchDatabase = () =>
   createDatabase(`dohani_scratch_${randomBytes(6).toString('hex')}`);
