@@ -52,6 +52,8 @@ export class Session {
     session.account = await readFact(database.read, 'account');
     if (!(await api.restoreTokens())) await session.become(null);
     if (isMember(session.account)) session.sync = session.syncFor(session.account);
+    // The app was closed between getting its tokens and learning whose they are.
+    if (api.isSignedIn && !session.account) await session.reloadAccount().catch(() => undefined);
     return session;
   }
 
