@@ -12,6 +12,7 @@ const server = await startLocalServer({
 });
 await seedDemoDairy(server);
 server.mailer.onCode = (email, code) => console.log(`Sign-in code for ${email}: ${code}`);
+server.smsSender.onSms = ({ phone, text }) => console.log(`SMS for ${phone}: ${text}`);
 
 console.log(`
 Dohani is ready. Its API is at ${server.url}.

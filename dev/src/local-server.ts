@@ -1,7 +1,7 @@
 import { createServer, type Clock } from '@dohani/server';
 import { scratchDatabase } from './databases.js';
 import { freePort } from './free-port.js';
-import { StandInMailer } from './stand-ins.js';
+import { StandInMailer, StandInSmsSender } from './stand-ins.js';
 
 export const LOCAL_TOKEN_SECRET = 'a secret for development on this computer only';
 
@@ -18,6 +18,7 @@ interface Options {
 export async function startLocalServer({ databaseUrl, port, host, webOrigin, clock }: Options) {
   const url = `http://localhost:${port}`;
   const mailer = new StandInMailer();
+  const smsSender = new StandInSmsSender();
   const config = {
     databaseUrl,
     publicUrl: url,
@@ -26,14 +27,14 @@ export async function startLocalServer({ databaseUrl, port, host, webOrigin, clo
     trustedProxies: 'loopback',
     logLevel: 'error',
   };
-  const app = await createServer({ config, mailer, clock });
+  const app = await createServer({ config, mailer, smsSender, clock });
   await (host ? app.listen(port, host) : app.listen(port));
 
   async function stop() {
     app.getHttpServer().closeAllConnections();
     await app.close();
   }
-  return { url, databaseUrl, mailer, stop };
+  return { url, databaseUrl, mailer, smsSender, stop };
 }
 
 export type LocalServer = Awaited<ReturnType<typeof startLocalServer>>;

@@ -1,4 +1,4 @@
-import { Mailer, type Mail } from '@dohani/server';
+import { Mailer, SmsSender, type Mail, type Sms } from '@dohani/server';
 
 /** Keeps each sign-in code in place of mailing it. */
 export class StandInMailer extends Mailer {
@@ -14,5 +14,17 @@ export class StandInMailer extends Mailer {
 
   codeFor(email: string): string {
     return this.codes.get(email) ?? '';
+  }
+}
+
+/** Records each message in place of sending it. */
+export class StandInSmsSender extends SmsSender {
+  readonly sent: Sms[] = [];
+  onSms?: (sms: Sms) => void;
+
+  send(sms: Sms): Promise<void> {
+    this.sent.push(sms);
+    this.onSms?.(sms);
+    return Promise.resolve();
   }
 }

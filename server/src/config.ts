@@ -36,6 +36,10 @@ const environmentSchema = object({
     .integer()
     .min(0)
     .max(65535),
+  SMS_GATEWAY_URL: string().matches(
+    /^(https?:\/\/.+)?$/,
+    '${path} must be an http or https address.',
+  ),
   TRUSTED_PROXIES: string().default('loopback'),
   LOG_LEVEL: string().oneOf(['silent', 'error', 'info']).default('info'),
 });
@@ -52,6 +56,7 @@ export function readConfig(environment: NodeJS.ProcessEnv) {
       publicUrl,
       webOrigin: publicUrl,
       port: values.PORT,
+      smsGatewayUrl: values.SMS_GATEWAY_URL,
       trustedProxies: values.TRUSTED_PROXIES,
       logLevel: values.LOG_LEVEL,
     };

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { aChart, anEntry, dairyWithEntry, newOwner, read, saved } from './support/dairy.js';
-import { sql } from './support/server.js';
+import { finalize, generate } from './support/money.js';
 
 const defaultsOf = async (owner) =>
   (await read(owner, '/charts')).items
@@ -131,7 +131,7 @@ describe('re-rating', () => {
 
   test('entries in a final bill are counted and left alone', async () => {
     const { owner, entry } = await dairyWithRaisedChart();
-    await sql("UPDATE collections SET final_bill_number = '2026-27/0001' WHERE id = ?", [entry.id]);
+    await finalize(owner, (await generate(owner))[0]).expect(200);
 
     expect(await read(owner, '/re-rating')).toMatchObject({ entries: 0, inFinalBills: 1 });
     expect(await rateAfterReRating(owner, entry)).toBe(38);

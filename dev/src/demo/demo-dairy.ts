@@ -1,5 +1,7 @@
 import {
   addDays,
+  cycleBefore,
+  dayOf,
   daysIn,
   shiftAt,
   shiftKey,
@@ -10,8 +12,10 @@ import {
 } from '@dohani/domain';
 import { addTeammate, createBusiness, signIn } from '../api-user.js';
 import type { LocalServer } from '../local-server.js';
+import { billAndPay, generateBills } from './bills.js';
 import { chanceFrom, type Chance } from './chance.js';
 import { anEntry, pushAll, setUpCentre, type Farmer } from './milk.js';
+import { runShop } from './shop.js';
 
 export const demoLogin = (role: Role) => `${role}@dohani.test`;
 
@@ -37,6 +41,13 @@ export async function seedDemoDairy(server: LocalServer): Promise<void> {
   const chance = chanceFrom('demo');
   const farmers = await setUpCentre(owner, chance, 40);
   await pushAll(collector, 'collection', monthOfMilk(chance, farmers));
+
+  const today = dayOf(new Date());
+  const lastCycle = cycleBefore(today);
+  await billAndPay(owner, cycleBefore(cycleBefore(lastCycle.from).from));
+  await billAndPay(owner, cycleBefore(lastCycle.from), 0.7);
+  await generateBills(owner, lastCycle);
+  await runShop(owner, chance, { customers: 8, from: addDays(today, -29), to: addDays(today, -1) });
 }
 
 /** Thirty days up to this shift, in which the first milkmen have yet to come. */

@@ -1,7 +1,15 @@
 import { object } from 'yup';
 import { problem } from '../problems/problem.js';
 import { dayField } from '../validation/fields.js';
-import { addDays, dayOfMonth, daysBetween, endOfMonth, withDayOfMonth, type Day } from './dates.js';
+import {
+  addDays,
+  dayOfMonth,
+  daysBetween,
+  endOfMonth,
+  isDay,
+  withDayOfMonth,
+  type Day,
+} from './dates.js';
 
 /** A run of days, both ends included. */
 export interface Period {
@@ -14,9 +22,15 @@ export const ALL_TIME: Period = { from: '2000-01-01', to: '2099-12-31' };
 export const periodSchema = object({
   from: dayField(),
   to: dayField().test('order', problem('period_backwards'), (to, context) => {
-    const { from } = context.parent as Partial<Period>;
-    return !from || from <= to;
+    const { from } = context.parent as Period;
+    return !isDay(from) || from <= to;
   }),
+});
+
+/** A period that is open at either end unless that end is given. */
+export const anyPeriodSchema = object({
+  from: dayField().default(ALL_TIME.from),
+  to: dayField().default(ALL_TIME.to),
 });
 
 /** Milkmen are paid for the 1st to the 10th, the 11th to the 20th, and the rest of the month. */

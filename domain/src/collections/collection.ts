@@ -1,7 +1,6 @@
 import { object, type InferType } from 'yup';
-import { ALL_TIME } from '../calendar/periods.js';
 import { SHIFTS } from '../calendar/shifts.js';
-import { pageQuerySchema } from '../http/page.js';
+import { datedQuerySchema } from '../http/page.js';
 import {
   clrField,
   fatField,
@@ -51,9 +50,7 @@ export interface Collection extends CollectionWrite {
   finalBillNumber: string | null;
 }
 
-export const collectionQuerySchema = pageQuerySchema.shape({
-  from: dayField().default(ALL_TIME.from),
-  to: dayField().default(ALL_TIME.to),
+export const collectionQuerySchema = datedQuerySchema.shape({
   milkmanId: idField().optional(),
   deleted: flagField(false),
 });

@@ -1,4 +1,5 @@
-import { object, string } from 'yup';
+import { string, type InferType } from 'yup';
+import { anyPeriodSchema } from '../calendar/periods.js';
 import { problem } from '../problems/problem.js';
 
 /** Every list answers this. To get the following page, send `next` back as `?after=`. */
@@ -7,6 +8,7 @@ export interface Page<Item> {
   next: string | null;
 }
 
-export const pageQuerySchema = object({
-  after: string().matches(/^[\w .:/-]{1,100}$/, problem('wrong_type')),
+export const datedQuerySchema = anyPeriodSchema.shape({
+  after: string().matches(/^[\d-]{10} [\w/-]{1,40}$/, problem('wrong_type')),
 });
+export type DatedQuery = InferType<typeof datedQuerySchema>;

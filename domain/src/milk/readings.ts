@@ -1,4 +1,5 @@
-import type { Range } from '../numbers/decimal.js';
+import Big from 'big.js';
+import { roundTo, type Range } from '../numbers/decimal.js';
 import { decimalField } from '../validation/fields.js';
 
 export const MILK_TYPES = ['cow', 'buffalo', 'mixed'] as const;
@@ -28,3 +29,10 @@ export const fatField = () => decimalField(1, FAT_RANGE, 'fat_out_of_range');
 export const snfField = () => decimalField(1, SNF_RANGE, 'snf_out_of_range');
 export const clrField = () => decimalField(1, CLR_RANGE, 'clr_out_of_range');
 export const rateField = () => decimalField(2, RATE_RANGE, 'rate_out_of_range');
+
+export const KG_PER_LITRE = 1.03;
+
+/** The weight of the fat or SNF in some milk, to the gram. */
+export function kgOfSolids(litres: number, percent: number): number {
+  return roundTo(Big(litres).times(KG_PER_LITRE).times(percent).div(100), 3);
+}

@@ -15,9 +15,10 @@ export const newBusinessSchema = object({
 export type NewBusiness = InferType<typeof newBusinessSchema>;
 
 export const profileSchema = newBusinessSchema.shape({
-  upiId: optionalTextField()
-    .lowercase()
-    .matches(/^[\w.-]{2,100}@[a-z][a-z0-9.]{1,63}$/, problem('bad_upi_id')),
+  upiId: optionalTextField((text) => text.toLowerCase()).matches(
+    /^[\w.-]{2,100}@[a-z][a-z0-9.]{1,63}$/,
+    problem('bad_upi_id'),
+  ),
   bankAccount: bankAccountField(),
   ifsc: ifscField(),
 });

@@ -2,7 +2,7 @@ import { object, string, type InferType } from 'yup';
 import { withLatinDigits } from '../numbers/typed-number.js';
 import { problem } from '../problems/problem.js';
 import { emailField } from '../validation/contact-fields.js';
-import { choiceField, tidyText } from '../validation/fields.js';
+import { choiceField, textField } from '../validation/fields.js';
 
 export const LANGUAGES = ['hi', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -15,8 +15,7 @@ export type CodeRequest = InferType<typeof codeRequestSchema>;
 
 export const codeAnswerSchema = object({
   email: emailField(),
-  code: string()
-    .transform(tidyText((code) => withLatinDigits(code).replace(/\s/g, '')))
+  code: textField((code) => withLatinDigits(code).replace(/\s/g, ''))
     .required(problem('bad_code'))
     .matches(/^\d{6}$/, problem('bad_code')),
 });

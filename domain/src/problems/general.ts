@@ -14,6 +14,7 @@ export const generalProblems = {
   bad_phone: 'Type a 10-digit phone number.',
   bad_bank_account: 'An account number has 6 to 18 digits.',
   bad_ifsc: 'An IFSC has 4 letters, then 0, then 6 letters or digits, like SBIN0001234.',
+  bad_printer_address: 'Type an address like 192.168.1.50:9100.',
   amount_out_of_range: 'Type an amount from ₹0.01 to ₹99,99,99,999.99.',
   litres_out_of_range: 'Litres must be above 0 and at most 9,999.',
   fat_out_of_range: 'FAT must be from 2.0 to 13.0.',

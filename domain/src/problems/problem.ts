@@ -1,5 +1,7 @@
+import { billingProblems } from '../billing/problems.js';
 import { chartFileProblems } from '../chart-files/problems.js';
 import { peopleProblems } from '../people/problems.js';
+import { salesProblems } from '../sales/problems.js';
 import { generalProblems } from './general.js';
 
 /** Every reason for refusing a field, a file or a request, by code, in English. */
@@ -7,6 +9,8 @@ export const PROBLEMS = {
   ...generalProblems,
   ...peopleProblems,
   ...chartFileProblems,
+  ...billingProblems,
+  ...salesProblems,
 };
 
 export type ProblemCode = keyof typeof PROBLEMS;

@@ -5,12 +5,16 @@ import { LIMITS } from '../limits.js';
 import type { Milkman } from '../milkmen/milkman.js';
 import type { MemberAccount } from '../people/business.js';
 import { problem, type ErrorBody } from '../problems/problem.js';
+import type { Party } from '../sales/party.js';
+import type { Product } from '../sales/product.js';
+import type { Sale } from '../sales/trade.js';
 import { dayField } from '../validation/fields.js';
 
 /** The records that a device can write offline. */
 export interface RecordByKind {
   milkman: Milkman;
   collection: Collection;
+  sale: Sale;
 }
 export type WriteKind = keyof RecordByKind;
 
@@ -56,6 +60,9 @@ export interface PulledRecords {
   milkmen: Milkman[];
   collections: Collection[];
   charts: RateChart[];
+  sales: Sale[];
+  products: Product[];
+  customers: Party[];
 }
 
 export interface PullAnswer extends PulledRecords {

@@ -1,7 +1,6 @@
-import { string } from 'yup';
 import { withLatinDigits } from '../numbers/typed-number.js';
 import { problem } from '../problems/problem.js';
-import { optionalTextField, tidyText } from './fields.js';
+import { optionalTextField, textField } from './fields.js';
 
 // \p{Cf} covers the invisible direction marks around a number copied from Contacts.
 const withoutSeparators = (text: string) =>
@@ -9,27 +8,25 @@ const withoutSeparators = (text: string) =>
 const withoutDialPrefix = (text: string) => text.replace(/^(\+91|0091|91)?0?(?=\d{10}$)/, '');
 
 export const emailField = () =>
-  string()
-    .trim()
-    .lowercase()
+  textField((text) => text.trim().toLowerCase())
     .required(problem('required'))
     .max(254, problem('bad_email'))
     .email(problem('bad_email'));
 
 /** Optional. Accepts a number as people write it and keeps its ten digits. */
 export const phoneField = () =>
-  optionalTextField()
-    .transform(tidyText((text) => withoutDialPrefix(withoutSeparators(text))))
-    .matches(/^[1-9]\d{9}$/, problem('bad_phone'));
+  optionalTextField((text) => withoutDialPrefix(withoutSeparators(text))).matches(
+    /^[1-9]\d{9}$/,
+    problem('bad_phone'),
+  );
 
 /** Optional. Text, because account numbers can start with zeros. */
 export const bankAccountField = () =>
-  optionalTextField()
-    .transform(tidyText(withoutSeparators))
-    .matches(/^\d{6,18}$/, problem('bad_bank_account'));
+  optionalTextField(withoutSeparators).matches(/^\d{6,18}$/, problem('bad_bank_account'));
 
 /** Optional. */
 export const ifscField = () =>
-  optionalTextField()
-    .uppercase()
-    .matches(/^[A-Z]{4}0[A-Z0-9]{6}$/, problem('bad_ifsc'));
+  optionalTextField((text) => text.toUpperCase()).matches(
+    /^[A-Z]{4}0[A-Z0-9]{6}$/,
+    problem('bad_ifsc'),
+  );

@@ -11,22 +11,21 @@ const REQUIRED = problem('required');
 
 export const MAX_AMOUNT = 999_999_999.99;
 
-const blankAsNull = (value: unknown) => (value === '' ? null : value);
 const isInstant = (text: string) => ISO_TIME.test(text) && !Number.isNaN(Date.parse(text));
 
-/** Makes a yup transform that leaves anything but text for the type check to refuse. */
-export const tidyText = (tidy: (text: string) => string) => (value: unknown) =>
-  typeof value === 'string' ? tidy(value) : value;
+/** Text that is tidied first. Yup's own `trim` and `lowercase` throw when given anything else. */
+export const textField = (tidy: (text: string) => string | null) =>
+  string().transform((value: unknown) => (typeof value === 'string' ? tidy(value) : value));
 
 // Each field is required. To make one optional, add `.nullable().default(null)`.
 
 export const idField = () =>
-  string().lowercase().required(REQUIRED).matches(UUID, problem('not_an_id'));
+  textField((text) => text.toLowerCase())
+    .required(REQUIRED)
+    .matches(UUID, problem('not_an_id'));
 
 export const nameField = () =>
-  string()
-    .transform(tidyText((text) => text.replace(/\p{Cc}+/gu, ' ')))
-    .trim()
+  textField((text) => text.replace(/\p{Cc}+/gu, ' ').trim())
     .required(REQUIRED)
     .max(LIMITS.nameLength, problem('name_too_long'));
 
@@ -43,8 +42,7 @@ export const dayField = () =>
 
 /** An instant, rewritten in UTC with milliseconds so that two of them compare as text. */
 export const instantField = () =>
-  string()
-    .transform(tidyText((text) => (isInstant(text) ? new Date(text).toISOString() : text)))
+  textField((text) => (isInstant(text) ? new Date(text).toISOString() : text))
     .defined(REQUIRED)
     .nonNullable(REQUIRED)
     .test({ name: 'instant', message: problem('not_a_time'), skipAbsent: true, test: isInstant });
@@ -70,9 +68,15 @@ export const decimalField = (places: number, range: Range, outOfRange: ProblemCo
 export const amountField = () =>
   decimalField(2, { min: 0.01, max: MAX_AMOUNT }, 'amount_out_of_range');
 
+/** Rupees and paise, which may be zero or negative. */
+export const balanceField = () =>
+  decimalField(2, { min: -MAX_AMOUNT, max: MAX_AMOUNT }, 'amount_out_of_range');
+
 /** Text that may be left blank, which is stored as null. */
-export const optionalTextField = () =>
-  string().trim().transform(blankAsNull).nullable().default(null);
+export const optionalTextField = (tidy = (text: string) => text) =>
+  textField((text) => tidy(text.trim()) || null)
+    .nullable()
+    .default(null);
 
 /** An optional address or note. */
 export const noteField = () => optionalTextField().max(LIMITS.noteLength, problem('note_too_long'));

@@ -1,4 +1,4 @@
-import type { Collection, CollectionQuery, Page } from '@dohani/domain';
+import type { Bill, Collection, CollectionQuery, Page } from '@dohani/domain';
 import { Injectable } from '@nestjs/common';
 import { pageOf, placeAfter } from '../database/paging.js';
 import { anyOf, orUpdate, sqlTime, type Sql, type Transaction } from '../database/sql.js';
@@ -11,6 +11,8 @@ const SELECT = `SELECT id, milkman_id AS milkmanId, date, shift, milk_type AS mi
   deleted_at AS deletedAt FROM collections`;
 
 const PAGE_SIZE = 2000;
+
+export type HoldingBill = Pick<Bill, 'id' | 'milkmanId' | 'from' | 'to'>;
 
 // Indexes are named throughout, because MySQL's guess is poor while a table is growing fast.
 @Injectable()
@@ -45,6 +47,15 @@ export class CollectionsRepository {
   changed(sql: Sql, businessId: string, window: StampWindow): Promise<Collection[]> {
     const { where, values } = datedAndChangedIn(businessId, window);
     return sql.rows(`${SELECT} FORCE INDEX (by_stamp) WHERE ${where}`, values);
+  }
+
+  /** The bills that hold any of these entries. */
+  billsHolding(sql: Sql, businessId: string, entries: Collection[]): Promise<HoldingBill[]> {
+    return sql.rows(
+      `SELECT id, milkman_id AS milkmanId, from_date AS 'from', to_date AS 'to' FROM bills
+       WHERE business_id = ? AND id IN (?)`,
+      [businessId, anyOf(entries.flatMap((entry) => entry.billId ?? []))],
+    );
   }
 
   async save(

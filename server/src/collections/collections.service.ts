@@ -3,6 +3,7 @@ import {
   amountFor,
   can,
   entryValues,
+  isInPeriod,
   type Collection,
   type CollectionQuery,
   type CollectionWrite,
@@ -19,7 +20,7 @@ import { found, notDeleted, Refusal } from '../http/refusal.js';
 import { MilkmenRepository } from '../milkmen/milkmen.repository.js';
 import { MilkmenService } from '../milkmen/milkmen.service.js';
 import { asDeleted, latestWins, onlyRecord, type Change } from '../sync/latest-wins.js';
-import { CollectionsRepository } from './collections.repository.js';
+import { CollectionsRepository, type HoldingBill } from './collections.repository.js';
 import { HistoryRepository, type EntryChange } from './history.repository.js';
 
 @Injectable()
@@ -80,6 +81,7 @@ export class CollectionsService {
       businessId,
       writes.map((write) => write.milkmanId),
     );
+    const bills = await this.collections.billsHolding(tx, businessId, stored);
     const milkmanIds = new Set(milkmen.map((milkman) => milkman.id));
 
     const { results, changes, saved } = latestWins(writes, stored, {
@@ -94,7 +96,11 @@ export class CollectionsService {
         }
         if (!milkmanIds.has(write.milkmanId))
           throw new Refusal(422, 'unknown_milkman', { field: 'milkmanId' });
-        return toStore(write, before);
+        return toStore(
+          write,
+          before,
+          bills.find((bill) => bill.id === before?.billId),
+        );
       },
     });
 
@@ -109,12 +115,14 @@ export class CollectionsService {
 }
 
 /** The readings and rate are the device's, as on the slip. The amount and the bill are ours. */
-function toStore(write: CollectionWrite, before: Collection | undefined): Collection {
+function toStore(write: CollectionWrite, before?: Collection, draft?: HoldingBill): Collection {
+  const staysInDraft =
+    draft?.milkmanId === write.milkmanId && isInPeriod(write.date, draft) && !write.deletedAt;
   const entry = {
     ...write,
     amount: amountFor(write.qtyL, write.rate),
     createdAt: before?.createdAt ?? write.createdAt ?? write.updatedAt,
-    billId: before?.billId ?? null,
+    billId: staysInDraft ? draft.id : null,
     finalBillNumber: null,
   };
   if (before) entry.corrected = before.corrected || actionBetween(before, entry) === 'corrected';

@@ -38,6 +38,11 @@ export class Database extends Sql implements OnApplicationShutdown {
     return this.committed((connection) => work(new Sql(connection)));
   }
 
+  /** For several reads that must agree with each other. It holds up no writer. */
+  snapshot<Result>(read: (sql: Sql) => Promise<Result>): Promise<Result> {
+    return this.committed((connection) => read(new Sql(connection)), 'REPEATABLE READ');
+  }
+
   /**
    * Every change to a business's data runs here. Its clock row is locked first, so writers take
    * turns, stamps commit in order, and a pull that has read the clock has missed no row below it.
@@ -63,10 +68,13 @@ export class Database extends Sql implements OnApplicationShutdown {
     });
   }
 
-  private async committed<Result>(work: (connection: PoolConnection) => Promise<Result>) {
+  private async committed<Result>(
+    work: (connection: PoolConnection) => Promise<Result>,
+    isolation = 'READ COMMITTED',
+  ) {
     const connection = await this.pool.getConnection();
     try {
-      await connection.query('SET TRANSACTION ISOLATION LEVEL READ COMMITTED');
+      await connection.query(`SET TRANSACTION ISOLATION LEVEL ${isolation}`);
       await connection.beginTransaction();
       const result = await work(connection);
       await connection.commit();

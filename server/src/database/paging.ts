@@ -1,5 +1,6 @@
-import { isDay, type Page } from '@dohani/domain';
+import { isDay, type DatedQuery, type Page } from '@dohani/domain';
 import { Refusal } from '../http/refusal.js';
+import type { Sql } from './sql.js';
 
 /** Makes a page from a query that asked for one row more than the page holds. */
 export function pageOf<Item>(
@@ -18,6 +19,24 @@ export function placeAfter(after = '9999-12-31 ~'): { date: string; key: string 
   if (date !== '9999-12-31' && !isDay(date))
     throw new Refusal(400, 'wrong_type', { field: 'after' });
   return { date, key: after.slice(11) };
+}
+
+const DATED_PAGE_SIZE = 200;
+
+/** Pages a SELECT that has `date` and `position` among its columns, and ends with its WHERE. */
+export async function datedPage<Row extends { date: string }>(
+  sql: Sql,
+  select: string,
+  values: unknown[],
+  { from, to, after }: DatedQuery,
+): Promise<Page<Row>> {
+  const { date, key } = placeAfter(after);
+  const rows = await sql.rows<Row & { position: number }>(
+    `${select} AND date BETWEEN ? AND ? AND (date < ? OR (date = ? AND position < ?))
+     ORDER BY date DESC, position DESC LIMIT ?`,
+    [...values, from, to, date, date, parseInt(key) || 0, DATED_PAGE_SIZE + 1],
+  );
+  return pageOf(rows, DATED_PAGE_SIZE, (row) => `${row.date} ${row.position}`);
 }
 
 /** For a list that is short by nature. */

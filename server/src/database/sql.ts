@@ -31,7 +31,17 @@ export class Transaction extends Sql {
     this.nextStamp += count;
     return this.nextStamp - count;
   }
+
+  /** Runs an UPDATE that sets `stamp = NEXT_STAMP`, which gives each row a stamp of its own. */
+  async runStamping(statement: string, values: unknown[]): Promise<void> {
+    await this.run('SET @stamp = ?', [this.nextStamp - 1]);
+    await this.run(statement, values);
+    const last = await this.row<{ stamp: number }>('SELECT @stamp AS stamp');
+    this.nextStamp = Number(last?.stamp) + 1;
+  }
 }
+
+export const NEXT_STAMP = '(@stamp := @stamp + 1)';
 
 /** An ISO instant as the value of a DATETIME column. */
 export const sqlTime = (instant: string | null) =>

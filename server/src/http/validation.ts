@@ -14,7 +14,7 @@ export function validated<Schema extends AnyObjectSchema>(
   try {
     return schema.validateSync(input ?? {}, { stripUnknown: true }) as InferType<Schema>;
   } catch (error) {
-    // Yup throws a TypeError for a value that cannot be made text, such as {"toString": 1}.
+    // Yup throws a TypeError for a value that cannot even be made text, such as {"toString": 1}.
     if (!(error instanceof ValidationError)) throw new Refusal(400, 'bad_request');
     const code = isProblemCode(error.message) ? error.message : 'wrong_type';
     throw new Refusal(400, code, { field: error.path || 'body' });

@@ -27,7 +27,9 @@ export class MilkmenRepository {
   async idsWithHistory(sql: Sql, businessId: string, ids: string[]): Promise<Set<string>> {
     const rows = await sql.rows<{ id: string }>(
       `SELECT id FROM milkmen m WHERE business_id = ? AND id IN (?) AND (
-         EXISTS (SELECT 1 FROM collections WHERE business_id = m.business_id AND milkman_id = m.id))`,
+         EXISTS (SELECT 1 FROM collections WHERE business_id = m.business_id AND milkman_id = m.id) OR
+         EXISTS (SELECT 1 FROM bills WHERE business_id = m.business_id AND milkman_id = m.id) OR
+         EXISTS (SELECT 1 FROM payments WHERE business_id = m.business_id AND milkman_id = m.id))`,
       [businessId, anyOf(ids)],
     );
     return new Set(rows.map((row) => row.id));

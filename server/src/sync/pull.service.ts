@@ -9,10 +9,20 @@ import { Database } from '../database/database.js';
 import type { Member } from '../http/access.js';
 import { milkmanSeenBy } from '../milkmen/milkman-seen-by.js';
 import { MilkmenRepository } from '../milkmen/milkmen.repository.js';
+import { PartiesRepository } from '../parties/parties.repository.js';
+import { ProductsRepository } from '../products/products.repository.js';
+import { SalesRepository } from '../sales/sales.repository.js';
 import type { StampWindow } from './stamp-window.js';
 import { SyncRepository } from './sync.repository.js';
 
-const NOTHING_NEW: PulledRecords = { milkmen: [], collections: [], charts: [] };
+const NOTHING_NEW: PulledRecords = {
+  milkmen: [],
+  collections: [],
+  charts: [],
+  sales: [],
+  products: [],
+  customers: [],
+};
 
 @Injectable()
 export class PullService {
@@ -24,6 +34,9 @@ export class PullService {
     private readonly milkmen: MilkmenRepository,
     private readonly collections: CollectionsRepository,
     private readonly charts: ChartsRepository,
+    private readonly sales: SalesRepository,
+    private readonly products: ProductsRepository,
+    private readonly parties: PartiesRepository,
     private readonly time: Clock,
   ) {}
 
@@ -52,11 +65,21 @@ export class PullService {
     { businessId, role }: Member,
   ): Promise<PulledRecords> {
     const sql = this.database;
-    const [milkmen, collections, charts] = await Promise.all([
+    const [milkmen, collections, charts, sales, products, customers] = await Promise.all([
       can(role, 'readMilkmen') ? this.milkmen.changed(sql, businessId, window) : [],
       can(role, 'collect') ? this.collections.changed(sql, businessId, window) : [],
       can(role, 'readCharts') ? this.charts.changed(sql, businessId, window) : [],
+      can(role, 'sell') ? this.sales.changed(sql, businessId, window) : [],
+      can(role, 'sell') ? this.products.changed(sql, businessId, window) : [],
+      can(role, 'readParties') ? this.parties.changedCustomers(sql, businessId, window) : [],
     ]);
-    return { milkmen: milkmen.map((each) => milkmanSeenBy(role, each)), collections, charts };
+    return {
+      milkmen: milkmen.map((each) => milkmanSeenBy(role, each)),
+      collections,
+      charts,
+      sales,
+      products,
+      customers,
+    };
   }
 }

@@ -1,6 +1,7 @@
 import {
   collectionSchema,
   milkmanSchema,
+  saleSchema,
   type PushAnswer,
   type WriteKind,
   type WriteResult,
@@ -13,6 +14,7 @@ import type { Member } from '../http/access.js';
 import { Refusal } from '../http/refusal.js';
 import { validated } from '../http/validation.js';
 import { MilkmenService } from '../milkmen/milkmen.service.js';
+import { SalesService } from '../sales/sales.service.js';
 import { refusedResult } from './latest-wins.js';
 
 type SentWrite = { kind?: unknown; record?: unknown } | null;
@@ -23,6 +25,7 @@ export class PushService {
     private readonly database: Database,
     private readonly milkmen: MilkmenService,
     private readonly collections: CollectionsService,
+    private readonly sales: SalesService,
   ) {}
 
   /** Answers each write in the place where it was sent. A refused one blocks no other. */
@@ -47,9 +50,11 @@ export class PushService {
 
     const withMilkmen = prepare('milkman', milkmanSchema);
     const withEntries = prepare('collection', collectionSchema);
+    const withSales = prepare('sale', saleSchema);
     await this.database.write(member.businessId, async (tx) => {
       await withMilkmen((records) => this.milkmen.write(tx, member, records));
       await withEntries((records) => this.collections.write(tx, member, records));
+      await withSales((records) => this.sales.write(tx, member, records));
     });
 
     const unknownKind = refusedResult(new Refusal(400, 'not_a_choice', { field: 'kind' }));

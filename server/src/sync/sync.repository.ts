@@ -8,6 +8,9 @@ const PAGES = [
   { table: 'collections', size: 2000, condition: datedAndChangedIn },
   { table: 'milkmen', size: 1000, condition: changedIn },
   { table: 'charts', size: 4, condition: changedIn },
+  { table: 'sales', size: 1000, condition: datedAndChangedIn },
+  { table: 'products', size: 1000, condition: changedIn },
+  { table: 'parties', size: 1000, condition: changedIn },
 ];
 
 @Injectable()

@@ -1,9 +1,10 @@
 import { scratchDatabase } from '@dohani/dev/databases';
-import { Clock, createServer, smtpMailer } from '@dohani/server';
+import { Clock, createServer, kannelSender, smtpMailer } from '@dohani/server';
 import { createConnection } from 'mysql2/promise';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { clientOf, signInAt } from './client.js';
 import { openMailbox } from './mailbox.js';
+import { openSmsGateway } from './sms-gateway.js';
 
 const START = Date.parse('2027-01-07T07:30:00+05:30');
 
@@ -19,6 +20,7 @@ export const server = { clock: new StoppedClock() };
 beforeAll(async () => {
   server.database = await scratchDatabase();
   server.mailbox = await openMailbox();
+  server.gateway = await openSmsGateway();
   server.app = await createServer({
     config: {
       databaseUrl: server.database.url,
@@ -29,6 +31,7 @@ beforeAll(async () => {
       logLevel: 'error',
     },
     mailer: smtpMailer(server.mailbox.url, 'dohani@dairy.example'),
+    smsSender: kannelSender(server.gateway.url, 2000),
     clock: server.clock,
   });
   await server.app.listen(0, '127.0.0.1');
@@ -46,6 +49,7 @@ afterAll(async () => {
   await server.connection?.end();
   await server.app?.close();
   await server.mailbox?.close();
+  server.gateway?.close();
   await server.database?.drop();
 });
 

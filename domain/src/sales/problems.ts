@@ -1,0 +1,16 @@
+export const salesProblems = {
+  quantity_out_of_range: 'Type a quantity above 0 and at most 99,999.',
+  price_out_of_range: 'Type a price from ₹0 to ₹99,999.',
+  stock_out_of_range: 'Type a stock of at most 99,99,999.',
+  no_lines: 'Add at least one product.',
+  too_many_lines: 'There can be at most 100 lines.',
+  credit_needs_party: 'Credit needs a name. Pick one, or change the payment mode.',
+  unknown_product: 'This product is not on the list. Pick another.',
+  unknown_party: 'This customer or supplier is not on the list. Pick another.',
+  unknown_route: 'This route is not on the list. Pick another.',
+  future_delivery: 'Deliveries cannot be recorded for a future date.',
+  due_changed: 'The due has changed and is now {{due}}. Check it, and send again.',
+  no_phone: 'Add a phone number for {{name}} first.',
+  sms_not_set_up: 'This server has no SMS gateway set up.',
+  sms_refused: 'The SMS gateway did not take the message.',
+};

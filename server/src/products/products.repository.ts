@@ -1,0 +1,72 @@
+import type { Product, StockCount } from '@dohani/domain';
+import { Injectable } from '@nestjs/common';
+import { anyOf, orUpdate, type Sql, type Transaction } from '../database/sql.js';
+import { changedIn, type StampWindow } from '../sync/stamp-window.js';
+
+const SELECT = 'SELECT id, name, unit, price, stock, active, deleted_at AS deletedAt FROM products';
+
+@Injectable()
+export class ProductsRepository {
+  list(sql: Sql, businessId: string): Promise<Product[]> {
+    return sql.rows(`${SELECT} WHERE business_id = ? AND deleted_at IS NULL ORDER BY name`, [
+      businessId,
+    ]);
+  }
+
+  find(sql: Sql, businessId: string, ids: string[]): Promise<Product[]> {
+    return sql.rows(`${SELECT} WHERE business_id = ? AND id IN (?)`, [businessId, anyOf(ids)]);
+  }
+
+  changed(sql: Sql, businessId: string, window: StampWindow): Promise<Product[]> {
+    const { where, values } = changedIn(businessId, window);
+    return sql.rows(`${SELECT} WHERE ${where}`, values);
+  }
+
+  async save(
+    tx: Transaction,
+    businessId: string,
+    { id, name, unit, price, stock, active }: Product,
+  ): Promise<void> {
+    const columns = 'name, unit, price, stock, active, deleted_at, stamp';
+    await tx.run(
+      `INSERT INTO products (business_id, id, ${columns}) VALUES (?) ${orUpdate(columns)}`,
+      [[businessId, id, name, unit, price, stock, active, null, tx.takeStamps()]],
+    );
+  }
+
+  async remove(tx: Transaction, businessId: string, id: string, now: Date): Promise<void> {
+    await tx.run(
+      `UPDATE products SET active = FALSE, deleted_at = IF(has_history, NULL, ?), stamp = ?
+       WHERE business_id = ? AND id = ?`,
+      [now, tx.takeStamps(), businessId, id],
+    );
+  }
+
+  /** A deleted product comes back, inactive: a phone may have sold it while offline. */
+  async use(
+    tx: Transaction,
+    businessId: string,
+    id: string,
+    stockChange: number,
+  ): Promise<boolean> {
+    const matched = await tx.run(
+      `UPDATE products SET stock = stock + ?, has_history = TRUE, deleted_at = NULL, stamp = ?
+       WHERE business_id = ? AND id = ?`,
+      [stockChange, tx.takeStamps(), businessId, id],
+    );
+    return matched > 0;
+  }
+
+  /** False when this count was noted before. */
+  async noteCount(
+    tx: Transaction,
+    businessId: string,
+    { id, productId, stock }: StockCount,
+  ): Promise<boolean> {
+    const added = await tx.run(
+      'INSERT IGNORE INTO stock_counts (business_id, id, product_id, stock) VALUES (?)',
+      [[businessId, id, productId, stock]],
+    );
+    return added > 0;
+  }
+}

@@ -1,0 +1,54 @@
+import {
+  totalOfLines,
+  type DatedQuery,
+  type Page,
+  type Trade,
+  type TradeWrite,
+} from '@dohani/domain';
+import { Injectable } from '@nestjs/common';
+import { Database } from '../database/database.js';
+import { found } from '../http/refusal.js';
+import { PartiesService } from '../parties/parties.service.js';
+import { ProductsService } from '../products/products.service.js';
+import { PurchasesRepository } from './purchases.repository.js';
+
+@Injectable()
+export class PurchasesService {
+  constructor(
+    private readonly database: Database,
+    private readonly purchases: PurchasesRepository,
+    private readonly parties: PartiesService,
+    private readonly products: ProductsService,
+  ) {}
+
+  list(businessId: string, query: DatedQuery): Promise<Page<Trade>> {
+    return this.purchases.list(this.database, businessId, query);
+  }
+
+  async read(businessId: string, id: string): Promise<Trade> {
+    return found(await this.purchases.find(this.database, businessId, id));
+  }
+
+  save(businessId: string, write: TradeWrite): Promise<Trade> {
+    const purchase = { ...write, total: totalOfLines(write.lines) };
+    return this.database.write(businessId, async (tx) => {
+      const before = await this.purchases.find(tx, businessId, write.id);
+      if (write.partyId)
+        await this.parties.use(tx, businessId, 'supplier', write.partyId, 'partyId');
+      await this.products.moveStock(tx, businessId, {
+        added: write.lines,
+        taken: before?.lines ?? [],
+      });
+      await this.purchases.save(tx, businessId, purchase);
+      return purchase;
+    });
+  }
+
+  remove(businessId: string, id: string): Promise<void> {
+    return this.database.write(businessId, async (tx) => {
+      const { lines } = found(await this.purchases.find(tx, businessId, id));
+      await this.products.moveStock(tx, businessId, { added: [], taken: lines });
+      await this.purchases.remove(tx, businessId, id);
+    });
+  }
+}
