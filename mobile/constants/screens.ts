@@ -1,4 +1,4 @@
-import type { DatedShift, Tab } from '@dohani/domain';
+import type { DatedShift, PartyKind, PartyType, Tab } from '@dohani/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
@@ -23,11 +23,49 @@ export type Screens = {
   ImportChart: undefined;
   ClrConstants: undefined;
   ReRate: undefined;
+
+  GenerateBills: undefined;
+  Bill: ById;
+  Ledgers: undefined;
+  PaymentsMenu: undefined;
+  BulkPayment: undefined;
+  MilkmanPayments: undefined;
+  SupplierPayments: undefined;
+  Receipts: undefined;
+  PaymentForm: { partyType: PartyType; partyId?: string };
+
+  SaleList: undefined;
+  Sale: ById;
+  SaleForm: AddOrEdit;
+  Products: undefined;
+  ProductForm: AddOrEdit;
+  Purchases: undefined;
+  PurchaseForm: AddOrEdit;
+  Processing: undefined;
+  BatchForm: AddOrEdit;
+  Customers: undefined;
+  Suppliers: undefined;
+  PartyForm: { kind: PartyKind; id?: string };
+  Routes: undefined;
+  RouteForm: AddOrEdit;
+  Subscriptions: undefined;
+  SubscriptionForm: AddOrEdit;
+  Deliveries: undefined;
+
+  AccountsMenu: undefined;
+  Dues: undefined;
+  Expenses: undefined;
+  ExpenseForm: AddOrEdit;
+  ReportsMenu: undefined;
+  SalesReport: undefined;
+  CollectionReport: undefined;
+
   Sync: undefined;
   Profile: undefined;
   Team: undefined;
   Invite: undefined;
   Plan: undefined;
+  Printers: undefined;
   Passkeys: undefined;
   AppLock: undefined;
 };

@@ -52,3 +52,10 @@ export const readingsText = (
 export function dotted(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+export const averageText = (average: number | null) =>
+  average === null ? '—' : formatReading(average);
+
+/** 12 Ramesh Yadav */
+export const milkmanText = ({ code, name }: { code?: number | null; name: string }) =>
+  code ? `${code} ${name}` : name;

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { usePalette } from '@/components/theme';
 import type { Screens } from '@/constants/screens';
+import { PrintHost } from '@/features/printing/PrintHost';
 import { JoinOrCreateScreen } from '@/features/sign-in/JoinOrCreateScreen';
 import { LanguageScreen } from '@/features/sign-in/LanguageScreen';
 import { SignInScreen } from '@/features/sign-in/SignInScreen';
@@ -46,18 +47,20 @@ function MemberRoutes({ member }: { member: MemberAccount }) {
   return (
     <MemberContext value={member}>
       <FirstSyncGate>
-        <NavigationContainer
-          theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: surface } }}
-          linking={{ enabled: Platform.OS === 'web', prefixes: [], config: ADDRESSES }}
-          documentTitle={{ formatter: () => t('common.appName') }}
-        >
-          <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
-            <Stack.Screen name="Home" component={Tabs} />
-            {allowed.map(([name, { component }]) => (
-              <Stack.Screen key={name} name={name} component={component as ComponentType} />
-            ))}
-          </Stack.Navigator>
-        </NavigationContainer>
+        <PrintHost>
+          <NavigationContainer
+            theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: surface } }}
+            linking={{ enabled: Platform.OS === 'web', prefixes: [], config: ADDRESSES }}
+            documentTitle={{ formatter: () => t('common.appName') }}
+          >
+            <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+              <Stack.Screen name="Home" component={Tabs} />
+              {allowed.map(([name, { component }]) => (
+                <Stack.Screen key={name} name={name} component={component as ComponentType} />
+              ))}
+            </Stack.Navigator>
+          </NavigationContainer>
+        </PrintHost>
       </FirstSyncGate>
     </MemberContext>
   );

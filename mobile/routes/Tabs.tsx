@@ -2,16 +2,20 @@ import { tabsFor, type Tab } from '@dohani/domain';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
 import { TabBar } from '@/components/navigation/TabBar';
+import { BillsScreen } from '@/features/bills/BillsScreen';
 import { CollectScreen } from '@/features/collect/CollectScreen';
 import { MilkmenScreen } from '@/features/milkmen/MilkmenScreen';
+import { SalesMenuScreen } from '@/features/sales/SalesMenuScreen';
 import { MoreScreen } from '@/features/settings/MoreScreen';
 import { useMember } from '@/store/hooks';
 
-const Navigator = createBottomTabNavigator();
+const BottomTabs = createBottomTabNavigator();
 
-const SCREENS: Partial<Record<Tab, ComponentType>> = {
+const SCREENS: Record<Tab, ComponentType> = {
   Collect: CollectScreen,
   Milkmen: MilkmenScreen,
+  Bills: BillsScreen,
+  Sales: SalesMenuScreen,
   More: MoreScreen,
 };
 
@@ -21,13 +25,13 @@ export const TAB_PATHS = Object.fromEntries(
 
 export function Tabs() {
   return (
-    <Navigator.Navigator
+    <BottomTabs.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
-      {tabsFor(useMember().role).map(
-        (tab) => SCREENS[tab] && <Navigator.Screen key={tab} name={tab} component={SCREENS[tab]} />,
-      )}
-    </Navigator.Navigator>
+      {tabsFor(useMember().role).map((tab) => (
+        <BottomTabs.Screen key={tab} name={tab} component={SCREENS[tab]} />
+      ))}
+    </BottomTabs.Navigator>
   );
 }

@@ -3,6 +3,7 @@ import type { CreateAxiosDefaults } from 'axios';
 import type { Api } from './api/api';
 import type { TokenVault } from './api/token-vault';
 import type { Sql } from './database/sql';
+import type { ThermalPrinting } from './printer/printer';
 
 export interface TextStore {
   getItem(key: string): Promise<string | null>;
@@ -18,6 +19,12 @@ export interface Files {
   /** Null when the user picks nothing. */
   pickChart(): Promise<PickedFile | null>;
   shareCsv(name: string, text: string): Promise<void>;
+}
+
+export interface Documents {
+  sharePdf(html: string, title: string): Promise<void>;
+  /** Opens the system's print dialog. */
+  print(html: string): Promise<void>;
 }
 
 export interface Passkeys {
@@ -51,6 +58,8 @@ export interface Device extends CoreDevice {
   /** A resized picture as a data URI, or null when the user picks none. */
   pickLogo(): Promise<string | null>;
   passkeys: Passkeys;
-  /** Absent in a browser. */
+  documents: Documents;
+  /** These two are absent in a browser. */
   biometrics?: Biometrics;
+  thermal?: ThermalPrinting;
 }

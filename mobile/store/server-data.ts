@@ -54,6 +54,8 @@ export const serverData = createApi({
   baseQuery: askServer,
   tagTypes: ['server'],
   refetchOnMountOrArgChange: true,
+  // A form starts from the first answer it sees, which must not be an old one.
+  keepUnusedDataFor: 0,
   endpoints: () => ({}),
 });
 
@@ -65,6 +67,14 @@ export const writing = <Arg>(query: (arg: Arg) => ServerRequest) => ({
   query,
   invalidatesTags: TAGS,
 });
+
+type Options = Pick<ServerRequest, 'thenPull'>;
+
+export const saving = <Body extends { id: string }>(url: string, options?: Options) =>
+  writing((data: Body) => ({ method: 'PUT', url: `${url}/${data.id}`, data, ...options }));
+
+export const deleting = (url: string, options?: Options) =>
+  writing((id: string) => ({ method: 'DELETE', url: `${url}/${id}`, ...options }));
 
 /** A list that the server answers a page at a time. The argument is its filter. */
 export const paging = <Filter extends object | void>(url: string) => ({

@@ -1,6 +1,7 @@
 import type { Language } from '@dohani/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { TextStore } from '@/services/device';
+import type { Printer } from '@/services/printer/printer';
 import { storedJson } from '@/services/stored-json';
 
 export const THEMES = ['light', 'dark', 'system'] as const;
@@ -13,9 +14,19 @@ export interface Settings {
   theme: Theme;
   /** Whether the collector types CLR in place of SNF under a FAT/CLR chart. */
   typesClr: boolean;
+  printer: Printer | null;
+  printsEverySlip: boolean;
+  isBluetoothDenied: boolean;
 }
 
-const initialState: Settings = { language: null, theme: 'system', typesClr: false };
+const initialState: Settings = {
+  language: null,
+  theme: 'system',
+  typesClr: false,
+  printer: null,
+  printsEverySlip: false,
+  isBluetoothDenied: false,
+};
 
 export const settingsSlice = createSlice({
   name: 'settings',

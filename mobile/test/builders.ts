@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { amountFor, chartSchema, DEFAULT_CLR_CONSTANTS, gridFromPlan } from '@dohani/domain';
+import {
+  amountFor,
+  chartSchema,
+  DEFAULT_CLR_CONSTANTS,
+  gridFromPlan,
+  subtract,
+  totalsOf,
+} from '@dohani/domain';
 
 const EARLIER = '2027-01-07T01:00:00.000Z';
 export const stored = (fields) => ({
@@ -88,3 +95,37 @@ export const aClrChart = () =>
   });
 
 export const page = (...items) => ({ items, next: null });
+
+export function aBill(milkman, { lines = [anEntry(milkman)], ...fields } = {}) {
+  const { litres, amount } = totalsOf(lines);
+  return {
+    id: randomUUID(),
+    number: '2026-27/0001',
+    milkmanId: milkman.id,
+    from: '2027-01-01',
+    to: '2027-01-10',
+    layout: 1,
+    status: 'draft',
+    totalQty: litres,
+    gross: amount,
+    headLoad: 20,
+    otherCharges: 0,
+    net: subtract(amount, 20),
+    balance: -100,
+    lines,
+    ...fields,
+  };
+}
+
+export const aProduct = (fields) =>
+  stored({ name: 'Paneer', unit: 'kg', price: 100, stock: 10, active: true, ...fields });
+
+export const aParty = (fields) =>
+  stored({
+    name: 'Meena',
+    phone: '9876543210',
+    routeId: null,
+    openingBalance: 0,
+    active: true,
+    ...fields,
+  });

@@ -1,4 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { totalOfLines } from '@dohani/domain';
 import { SYNCED_TABLES, TABLE_OF_KIND } from '@/services/database/records';
 import { aBusiness, page } from './builders';
 
@@ -82,6 +83,9 @@ export function coreRoutes(api) {
       if (rival) api.store('charts', { ...rival, isDefault: false });
       return api.store('charts', { ...body, updatedAt: now(), deletedAt: null });
     },
+
+    'PUT /purchases/:id': ({ body }) =>
+      api.store('purchases', { ...body, total: totalOfLines(body.lines) }),
 
     'GET /:table': ({ table }) => page(...live(table)),
     'GET /:table/:id': ({ table, id }) =>

@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { Signal } from '@/services/signal';
-import { aBusiness } from './builders';
+import { aBusiness, page } from './builders';
+import { fakeThermalPrinting } from './fake-printer';
 import { memoryApi } from './memory-api';
 import { memoryDevice } from './memory-device';
 
@@ -14,6 +15,8 @@ export function newPhone(api = memoryApi()) {
     onReconnect: (listener) => reconnects.listen(listener),
     files: { pickChart: jest.fn(), shareCsv: jest.fn(async () => {}) },
     pickLogo: jest.fn(),
+    documents: { sharePdf: jest.fn(async () => {}), print: jest.fn(async () => {}) },
+    thermal: fakeThermalPrinting(),
     passkeys: { signIn: jest.fn(), add: jest.fn(async () => {}) },
     biometrics: { isAvailable: jest.fn(async () => false), confirm: jest.fn() },
   });
@@ -21,7 +24,12 @@ export function newPhone(api = memoryApi()) {
 
 export const EMAIL = 'sunita@example.com';
 
-const QUIET_ANSWERS = { 'GET /re-rating/count': { entries: 0 } };
+const QUIET_ANSWERS = {
+  'GET /re-rating/count': { entries: 0 },
+  'GET /bills/check': { earlier: { entries: 0, from: null }, toReRate: 0 },
+  'GET /milkmen/:id/ledger': { billed: 0, paid: 0, balance: 0, lines: [] },
+  'GET /reports/expenses': page(),
+};
 
 /** A phone that is signed in. Any other key is a table of records on the server. */
 export function signedInPhone({

@@ -1,15 +1,28 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import type { Action } from '../buttons/use-action';
 import { Notice } from './Notice';
 
-export function toast(text: string, tone: 'good' | 'bad' = 'good'): void {
-  Toast.show({ type: tone, text1: text, visibilityTime: tone === 'bad' ? 6000 : 2500 });
+export function toast(text: string, tone: 'good' | 'bad' = 'good', action?: Action): void {
+  Toast.show({
+    type: tone,
+    text1: text,
+    props: { action },
+    visibilityTime: tone === 'bad' ? 8000 : 2500,
+  });
 }
 
-const drawToast = ({ type, text1 = '', isVisible }: ToastConfigParams<unknown>) => (
+const drawToast = ({
+  type,
+  text1 = '',
+  isVisible,
+  props,
+}: ToastConfigParams<{ action?: Action }>) => (
   <View className="w-full max-w-xl px-3">
-    {isVisible && <Notice tone={type === 'bad' ? 'bad' : 'good'} text={text1} />}
+    {isVisible && (
+      <Notice tone={type === 'bad' ? 'bad' : 'good'} text={text1} onPress={props.action} />
+    )}
   </View>
 );
 

@@ -2,32 +2,46 @@ import { useState } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { useMaskedInputProps } from 'react-native-mask-input';
 import { LARGEST_TEXT_SCALE, useTextStyle } from '../Text';
-import { usePalette } from '../theme';
 import { Labelled, type LabelledProps } from './Labelled';
 
-interface Props extends LabelledProps, Omit<TextInputProps, 'value' | 'onChange'> {
+interface InputProps extends Omit<TextInputProps, 'value' | 'onChange'> {
+  label: string;
   value: string | number | null | undefined;
   onChange: (text: string) => void;
 }
 
-export function TextField({ label, hint, error, value, onChange, ...input }: Props) {
+/** The pill alone. Its label is for screen readers. */
+export function TextBox({
+  label,
+  value,
+  onChange,
+  hasError,
+  ...input
+}: InputProps & { hasError: boolean }) {
   const [hasFocus, setHasFocus] = useState(false);
   const restingBorder = hasFocus ? 'border-ink' : 'border-field';
   return (
-    <Labelled label={label} hint={hint} error={error}>
-      <TextInput
-        aria-label={label}
-        value={String(value ?? '')}
-        onChangeText={onChange}
-        onFocus={() => setHasFocus(true)}
-        onBlur={() => setHasFocus(false)}
-        autoCorrect={false}
-        placeholderTextColor={usePalette().muted}
-        maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
-        className={`h-[50px] rounded-full border-2 bg-field px-3.5 py-0 web:outline-none ${error ? 'border-bad' : restingBorder}`}
-        style={useTextStyle({})}
-        {...input}
-      />
+    <TextInput
+      aria-label={label}
+      value={String(value ?? '')}
+      onChangeText={onChange}
+      onFocus={() => setHasFocus(true)}
+      onBlur={() => setHasFocus(false)}
+      autoCorrect={false}
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      className={`h-[50px] rounded-full border-2 bg-field px-3.5 py-0 web:outline-none ${hasError ? 'border-bad' : restingBorder}`}
+      style={useTextStyle({})}
+      {...input}
+    />
+  );
+}
+
+type Props = InputProps & LabelledProps;
+
+export function TextField({ hint, error, ...input }: Props) {
+  return (
+    <Labelled label={input.label} hint={hint} error={error}>
+      <TextBox {...input} hasError={Boolean(error)} />
     </Labelled>
   );
 }

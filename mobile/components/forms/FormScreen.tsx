@@ -17,7 +17,7 @@ interface Props<Valid> {
   onSave: (valid: Valid) => Promise<unknown>;
   saveLabel?: string;
   /** Where to go once it is saved. By default, back. */
-  onSaved?: () => void;
+  onSaved?: (valid: Valid) => void;
   remove?: { message: string; run: () => Promise<unknown> } | false;
   worksOffline?: boolean;
   children: ReactNode;
@@ -55,7 +55,7 @@ export function FormScreen<Valid>({
   async function save(valid: Valid) {
     await onSave(valid);
     allowLeaving();
-    if (onSaved) onSaved();
+    if (onSaved) onSaved(valid);
     else go.goBack();
   }
 

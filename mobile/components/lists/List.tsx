@@ -8,6 +8,7 @@ import { useAction } from '../buttons/use-action';
 import { EmptyState, type EmptyStateProps } from '../feedback/EmptyState';
 import { Loaded, type Query } from '../feedback/Loaded';
 import { Icon } from '../Icon';
+import { ListHeading } from './ListRow';
 
 export type Items<Item> = Item[] | Page<Item> | { pages: Page<Item>[] };
 
@@ -18,8 +19,9 @@ export function itemsIn<Item>(data: Items<Item> | undefined): Item[] {
 
 interface Props<Item> {
   query: Query<Items<Item>> & { hasNextPage?: boolean; fetchNextPage?: () => unknown };
-  /** `previous` lets a row start a new group. */
-  row: (item: Item, previous: Item | undefined) => ReactElement;
+  row: (item: Item) => ReactElement;
+  /** Neighbours with the same title stand under one heading. */
+  group?: (item: Item) => { title: string; figure?: string };
   keep?: (item: Item) => boolean;
   header?: ReactElement;
   empty: EmptyStateProps;
@@ -27,7 +29,15 @@ interface Props<Item> {
 }
 
 /** A list with its loading, failed and empty states, pull-to-refresh, paging and Add button. */
-export function List<Item>({ query, row, keep = () => true, header, empty, add }: Props<Item>) {
+export function List<Item>({
+  query,
+  row,
+  group,
+  keep = () => true,
+  header,
+  empty,
+  add,
+}: Props<Item>) {
   const { session } = useServices();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -39,6 +49,17 @@ export function List<Item>({ query, row, keep = () => true, header, empty, add }
     setIsRefreshing(false);
   }
 
+  function drawRow(item: Item, previous: Item | undefined) {
+    const heading = group?.(item);
+    const startsGroup = heading && (!previous || group?.(previous).title !== heading.title);
+    return (
+      <View>
+        {startsGroup && <ListHeading {...heading} />}
+        {row(item)}
+      </View>
+    );
+  }
+
   function draw(data: Items<Item>) {
     const items = itemsIn(data).filter(keep);
     return (
@@ -46,7 +67,7 @@ export function List<Item>({ query, row, keep = () => true, header, empty, add }
         <FlashList
           data={items}
           tabIndex={0}
-          renderItem={({ item, index }) => row(item, items[index - 1])}
+          renderItem={({ item, index }) => drawRow(item, items[index - 1])}
           ListHeaderComponent={header}
           ListEmptyComponent={
             <EmptyState {...empty}>

@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import type { PlainScreen } from '@/constants/screens';
 import { Icon } from '../Icon';
 import { ListRow, type ListRowProps } from '../lists/ListRow';
@@ -12,7 +13,7 @@ export function LinkRow({ to, ...row }: Props) {
     <ListRow
       {...row}
       end={<Icon name="chevron-forward" size={18} tone="muted" />}
-      onPress={() => go.navigate(to)}
+      onPress={() => go.dispatch(CommonActions.navigate(to))}
     />
   );
 }

@@ -9,10 +9,11 @@ import { Frame } from '@/components/layout/Screen';
 import { useGo } from '@/components/navigation/use-go';
 import { Text } from '@/components/Text';
 import { shiftText } from '@/i18n/wording';
-import { useCan } from '@/store/hooks';
+import { useCan, useSetting } from '@/store/hooks';
 import { EntryForm } from '../entry-form/EntryForm';
 import { ShiftChip, useAskShift } from '../entry-form/ShiftChip';
 import { useCounter, type Counter } from '../entry-form/use-counter';
+import { usePrintEntry } from '../printing/use-print-entry';
 import { useLookup } from '../rate-charts/LookupSheet';
 import { MilkTotalsBar } from '../register/MilkTotalsBar';
 import { SyncBadge } from '../sync/SyncBadge';
@@ -24,6 +25,9 @@ export function CollectScreen() {
   const { t } = useTranslation();
   const go = useGo();
   const lookUp = useLookup();
+  const printEntry = usePrintEntry();
+  const [printer] = useSetting('printer');
+  const [printsEverySlip] = useSetting('printsEverySlip');
   const shift = useCounterShift();
   const { when } = shift;
   const query = useCounter(when);
@@ -58,7 +62,7 @@ export function CollectScreen() {
             counter={counter}
             initial={shift.firstDraft}
             onDraft={shift.onDraft}
-            onSaved={() => undefined}
+            onSaved={(entry) => printer && printsEverySlip && printEntry(entry)}
           >
             <RecentEntries entries={counter.shiftEntries} />
           </EntryForm>

@@ -12,7 +12,7 @@ import { findRecord } from '@/services/database/records';
 import type { Sql } from '@/services/database/sql';
 import { SYNC_TIMEOUT_MS } from '@/services/sync/link';
 import { deviceData } from '@/store/device-data';
-import { reading, serverData, writing } from '@/store/server-data';
+import { deleting, reading, serverData, writing } from '@/store/server-data';
 
 export type ChartsInForce = Record<MilkType, RateChart | null>;
 
@@ -71,9 +71,7 @@ export const {
         thenPull: true,
       })),
     ),
-    deleteChart: build.mutation<unknown, string>(
-      writing((id) => ({ method: 'DELETE', url: `/charts/${id}`, thenPull: true })),
-    ),
+    deleteChart: build.mutation<unknown, string>(deleting('/charts', { thenPull: true })),
     saveClrConstants: build.mutation<unknown, ClrConstants>(
       writing((data) => ({ method: 'PUT', url: '/business/clr', data, thenPull: true })),
     ),

@@ -1,13 +1,11 @@
-import { monthOf, shiftKey } from '@dohani/domain';
+import { monthOf } from '@dohani/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { PeriodChip } from '@/components/fields/PeriodChip';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { Toolbar } from '@/components/layout/Toolbar';
 import { List } from '@/components/lists/List';
-import { ListHeading } from '@/components/lists/ListRow';
 import { shiftText } from '@/i18n/wording';
 import { useToday } from '@/store/hooks';
 import { useShowHistory } from './EntryHistory';
@@ -28,14 +26,8 @@ export function DeletedEntriesScreen() {
       <List
         query={useDeletedEntriesInfiniteQuery({ ...period, deleted: true })}
         empty={{ icon: 'trash-outline', title: t('register.noneDeleted') }}
-        row={(entry, previous) => (
-          <View>
-            {(!previous || shiftKey(previous) !== shiftKey(entry)) && (
-              <ListHeading title={shiftText(t, entry)} />
-            )}
-            <EntryRow entry={entry} onPress={() => showHistory(entry.id)} />
-          </View>
-        )}
+        group={(entry) => ({ title: shiftText(t, entry) })}
+        row={(entry) => <EntryRow entry={entry} onPress={() => showHistory(entry.id)} />}
       />
     </Screen>
   );

@@ -12,7 +12,7 @@ import { useSheet } from '@/components/dialogs/sheets';
 import { Loaded } from '@/components/feedback/Loaded';
 import { Facts } from '@/components/layout/Facts';
 import { Text } from '@/components/Text';
-import { fullDayText, litresText, timeText } from '@/i18n/wording';
+import { fullDayText, litresText, milkmanText, timeText } from '@/i18n/wording';
 import { useMilkmanLabel } from '../milkmen/queries';
 import { useEntryHistoryQuery } from './queries';
 
@@ -31,7 +31,7 @@ export function useEntryFacts() {
   ): Record<keyof EntryValues, { label: string; value: string; isMain?: boolean }> => {
     const { code, title } = milkmanLabel(entry.milkmanId);
     return {
-      milkmanId: { label: t('milk.milkman'), value: code ? `${code} ${title}` : title },
+      milkmanId: { label: t('milk.milkman'), value: milkmanText({ code, name: title }) },
       date: { label: t('common.date'), value: fullDayText(t, entry.date) },
       shift: { label: t('milk.shiftLabel'), value: t(`milk.shift.${entry.shift}`) },
       milkType: { label: t('milk.typeLabel'), value: t(`milk.type.${entry.milkType}`) },

@@ -2,6 +2,7 @@ import { formatRupees, shiftKey, type Collection } from '@dohani/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '@/components/buttons/Button';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { useConfirmDelete } from '@/components/dialogs/use-confirm';
 import { Loaded } from '@/components/feedback/Loaded';
@@ -18,6 +19,7 @@ import { EntryForm } from '../entry-form/EntryForm';
 import { ShiftChip } from '../entry-form/ShiftChip';
 import { useCounter, type Counter } from '../entry-form/use-counter';
 import { useMilkmanLabel } from '../milkmen/queries';
+import { usePrintEntry } from '../printing/use-print-entry';
 import { useEntryFacts, useShowHistory } from './EntryHistory';
 import { useEntryQuery } from './queries';
 
@@ -46,8 +48,20 @@ function HistoryButton({ entry }: { entry: Collection }) {
 
 function LockedEntry({ entry }: { entry: Collection }) {
   const { t } = useTranslation();
+  const printEntry = usePrintEntry();
   return (
-    <Screen title={t('register.entry')} action={<HistoryButton entry={entry} />}>
+    <Screen
+      title={t('register.entry')}
+      action={<HistoryButton entry={entry} />}
+      footer={
+        <Button
+          look="outline"
+          icon="print-outline"
+          label={t('printers.printSlip')}
+          onPress={() => printEntry(entry)}
+        />
+      }
+    >
       <Body>
         <Notice
           icon="lock-closed-outline"
@@ -63,6 +77,7 @@ function Correction({ entry }: { entry: Collection }) {
   const { t } = useTranslation();
   const { sync, session } = useServices();
   const go = useGo();
+  const printEntry = usePrintEntry();
   const confirmDelete = useConfirmDelete();
   const { title: name } = useMilkmanLabel()(entry.milkmanId);
   const [when, setWhen] = useState({ date: entry.date, shift: entry.shift });
@@ -102,6 +117,12 @@ function Correction({ entry }: { entry: Collection }) {
       <View className="flex-row gap-2 px-3">
         <ShiftChip value={when} onChange={setWhen} />
         <View className="grow" />
+        <RoundButton
+          icon="print-outline"
+          label={t('printers.printSlip')}
+          disabled={isRetyped}
+          onPress={() => printEntry(entry)}
+        />
         <RoundButton icon="trash-outline" label={t('common.delete')} onPress={remove} />
       </View>
       <Loaded query={useCounter(when, entry)}>{drawForm}</Loaded>

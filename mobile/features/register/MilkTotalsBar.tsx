@@ -1,10 +1,7 @@
-import { formatReading, formatRupees, type MilkTotals } from '@dohani/domain';
+import { formatRupees, type MilkTotals } from '@dohani/domain';
 import { useTranslation } from 'react-i18next';
 import { Figures } from '@/components/layout/Facts';
-import { litresText } from '@/i18n/wording';
-
-export const averageText = (average: number | null) =>
-  average === null ? '—' : formatReading(average);
+import { averageText, litresText } from '@/i18n/wording';
 
 export function MilkTotalsBar({ totals }: { totals: MilkTotals }) {
   const { t } = useTranslation();

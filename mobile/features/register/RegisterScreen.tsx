@@ -1,14 +1,12 @@
 import { shiftKey, totalsOf } from '@dohani/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/buttons/Button';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { useMenu } from '@/components/dialogs/use-choose';
 import { Screen } from '@/components/layout/Screen';
 import { Toolbar } from '@/components/layout/Toolbar';
 import { List } from '@/components/lists/List';
-import { ListHeading } from '@/components/lists/ListRow';
 import { useGo } from '@/components/navigation/use-go';
 import { litresText, periodText, shiftText } from '@/i18n/wording';
 import { selectRecords } from '@/services/database/records';
@@ -58,20 +56,16 @@ export function RegisterScreen() {
             />
           ),
         }}
-        row={(entry, previous) => (
-          <View>
-            {(!previous || shiftKey(previous) !== shiftKey(entry)) && (
-              <ListHeading
-                title={shiftText(t, entry)}
-                figure={litresText(t, litresByShift[shiftKey(entry)] ?? 0)}
-              />
-            )}
-            <EntryRow
-              entry={entry}
-              isUnsent={unsentIds?.includes(entry.id)}
-              onPress={() => go.navigate('Entry', { id: entry.id })}
-            />
-          </View>
+        group={(entry) => ({
+          title: shiftText(t, entry),
+          figure: litresText(t, litresByShift[shiftKey(entry)] ?? 0),
+        })}
+        row={(entry) => (
+          <EntryRow
+            entry={entry}
+            isUnsent={unsentIds?.includes(entry.id)}
+            onPress={() => go.navigate('Entry', { id: entry.id })}
+          />
         )}
       />
     </Screen>

@@ -32,6 +32,15 @@ export function MoreScreen() {
         {can(role, 'editCharts') && (
           <LinkRow to="Charts" icon="grid-outline" title={t('charts.title')} />
         )}
+        {can(role, 'pay') && (
+          <LinkRow to="PaymentsMenu" icon="cash-outline" title={t('payments.title')} />
+        )}
+        {can(role, 'keepAccounts') && (
+          <LinkRow to="AccountsMenu" icon="wallet-outline" title={t('accounts.title')} />
+        )}
+        {can(role, 'readReports') && (
+          <LinkRow to="ReportsMenu" icon="bar-chart-outline" title={t('reports.title')} />
+        )}
         {can(role, 'manageBusiness') && (
           <>
             <ListHeading title={t('settings.business')} />
@@ -46,6 +55,7 @@ export function MoreScreen() {
           </>
         )}
         <ListHeading title={t('settings.device')} />
+        <LinkRow to="Printers" icon="print-outline" title={t('printers.title')} />
         <LinkRow to="Sync" icon="cloud-upload-outline" title={t('sync.title')} />
         <LinkRow to="AppLock" icon="lock-closed-outline" title={t('lock.title')} />
         <LinkRow to="Passkeys" icon="finger-print" title={t('passkeys.title')} />

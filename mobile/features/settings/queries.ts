@@ -1,7 +1,7 @@
 import type { Business, Logo, Page, Passkey, PasskeyTicket, Plan, Profile } from '@dohani/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMember } from '@/store/hooks';
-import { reading, serverData, writing } from '@/store/server-data';
+import { deleting, reading, serverData, writing } from '@/store/server-data';
 
 const queries = serverData.injectEndpoints({
   endpoints: (build) => ({
@@ -25,9 +25,7 @@ const queries = serverData.injectEndpoints({
     passkeyTicket: build.mutation<PasskeyTicket, void>({
       query: () => ({ method: 'POST', url: '/passkeys/ticket' }),
     }),
-    removePasskey: build.mutation<unknown, string>(
-      writing((id) => ({ method: 'DELETE', url: `/passkeys/${id}` })),
-    ),
+    removePasskey: build.mutation<unknown, string>(deleting('/passkeys')),
   }),
 });
 

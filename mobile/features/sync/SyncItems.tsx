@@ -9,20 +9,23 @@ import { Notice, ProblemNotice } from '@/components/feedback/Notice';
 import { Row } from '@/components/layout/Row';
 import { ListRow } from '@/components/lists/ListRow';
 import { useGo } from '@/components/navigation/use-go';
-import { dotted, readingsText, shiftText } from '@/i18n/wording';
+import { dayText, dotted, readingsText, shiftText } from '@/i18n/wording';
 import type { LostEdit } from '@/services/sync/lost-edits';
 import type { KindAndRecord, Unsent } from '@/services/sync/outbox';
 import { useMember, useServices } from '@/store/hooks';
 import { useMilkmanLabel } from '../milkmen/queries';
+import { useProducts } from '../products/queries';
 
 const EDITORS = {
   milkman: { screen: 'MilkmanForm', permission: 'addMilkmen' },
   collection: { screen: 'Entry', permission: 'collect' },
+  sale: { screen: 'SaleForm', permission: 'sell' },
 } as const;
 
 function RecordRow({ write: { kind, record }, note }: { write: KindAndRecord; note: ReactNode }) {
   const { t } = useTranslation();
   const milkmanLabel = useMilkmanLabel();
+  const { goodsText } = useProducts();
   const deleted = record.deletedAt && t('sync.deleted');
   if (kind === 'milkman') {
     return (
@@ -37,6 +40,22 @@ function RecordRow({ write: { kind, record }, note }: { write: KindAndRecord; no
           record.bankAccount,
           record.ifsc,
         )}
+        note={note}
+      />
+    );
+  }
+  if (kind === 'sale') {
+    return (
+      <ListRow
+        icon="bag-handle-outline"
+        title={t('sales.sale')}
+        subtitle={dotted(
+          deleted,
+          dayText(t, record.date),
+          t(`payments.modes.${record.mode}`),
+          goodsText(record.lines),
+        )}
+        figure={formatRupees(record.total)}
         note={note}
       />
     );

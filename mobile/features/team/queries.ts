@@ -1,5 +1,5 @@
 import type { Invite, Page, Teammate } from '@dohani/domain';
-import { reading, serverData, writing } from '@/store/server-data';
+import { deleting, reading, serverData, writing } from '@/store/server-data';
 
 export const { useTeamQuery, useInviteMutation, useChangeRoleMutation, useRemoveTeammateMutation } =
   serverData.injectEndpoints({
@@ -11,8 +11,6 @@ export const { useTeamQuery, useInviteMutation, useChangeRoleMutation, useRemove
       changeRole: build.mutation<Teammate, Pick<Teammate, 'id' | 'role'>>(
         writing(({ id, role }) => ({ method: 'PUT', url: `/team/${id}`, data: { role } })),
       ),
-      removeTeammate: build.mutation<unknown, string>(
-        writing((id) => ({ method: 'DELETE', url: `/team/${id}` })),
-      ),
+      removeTeammate: build.mutation<unknown, string>(deleting('/team')),
     }),
   });

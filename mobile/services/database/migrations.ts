@@ -27,6 +27,14 @@ export const MIGRATIONS = [
       )`,
       'CREATE INDEX collections_by_shift ON collections (date, shift, created_at)',
       'CREATE INDEX collections_by_milkman ON collections (milkman_id, date, shift, created_at)',
+      'CREATE TABLE products (id TEXT PRIMARY KEY, record TEXT NOT NULL)',
+      'CREATE TABLE customers (id TEXT PRIMARY KEY, record TEXT NOT NULL)',
+      `CREATE TABLE sales (
+        id TEXT PRIMARY KEY,
+        date TEXT AS (record ->> 'date') STORED,
+        record TEXT NOT NULL
+      )`,
+      'CREATE INDEX sales_by_date ON sales (date)',
       `CREATE TABLE outbox (
         owner TEXT NOT NULL,
         kind TEXT NOT NULL,

@@ -4,11 +4,19 @@ import type { Sql, SqlValue } from './sql';
 export type SyncedTable = keyof PulledRecords;
 type RecordOf<Table extends SyncedTable> = PulledRecords[Table][number];
 
-export const SYNCED_TABLES = ['milkmen', 'charts', 'collections'] as const satisfies SyncedTable[];
+export const SYNCED_TABLES = [
+  'milkmen',
+  'charts',
+  'collections',
+  'products',
+  'customers',
+  'sales',
+] as const satisfies SyncedTable[];
 
 export const TABLE_OF_KIND = {
   milkman: 'milkmen',
   collection: 'collections',
+  sale: 'sales',
 } as const satisfies Record<WriteKind, SyncedTable>;
 
 /** One statement for any number of records, since each call to SQLite crosses to another thread. */
@@ -43,3 +51,11 @@ export async function findRecord<Table extends SyncedTable>(
   const [record] = await selectRecords(sql, table, 'WHERE id = ?', [id]);
   return record ?? null;
 }
+
+/** The ones that are not deleted. */
+export const selectByName = <Table extends 'products' | 'customers'>(sql: Sql, table: Table) =>
+  selectRecords(
+    sql,
+    table,
+    "WHERE record ->> 'deletedAt' IS NULL ORDER BY lower(record ->> 'name')",
+  );

@@ -3,7 +3,7 @@ import { readFact, writeFact } from '../database/facts';
 import { storeFromServer } from './from-server';
 import { SYNC_TIMEOUT_MS, type Link } from './link';
 
-export type DatedTable = 'collections';
+export type DatedTable = 'collections' | 'sales';
 
 /** The part of a period that neither the first pull nor an earlier load has brought. */
 export async function missingPart(

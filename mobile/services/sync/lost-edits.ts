@@ -1,4 +1,5 @@
 import type { RecordByKind, WriteKind } from '@dohani/domain';
+import isEqual from 'fast-deep-equal';
 import type { Sql } from '../database/sql';
 import type { KindAndRecord } from './outbox';
 
@@ -28,8 +29,7 @@ export async function noteIfLost(
 ): Promise<void> {
   const stored = new Map(Object.entries(winner));
   const isLost = Object.entries(sent.record).some(
-    ([field, value]) =>
-      !NOT_THE_USERS.includes(field) && JSON.stringify(value) !== JSON.stringify(stored.get(field)),
+    ([field, value]) => !NOT_THE_USERS.includes(field) && !isEqual(value, stored.get(field)),
   );
   if (!isLost || (sent.record.deletedAt && winner.deletedAt)) return;
   await sql('INSERT INTO lost_edits (owner, kind, record, winner) VALUES (?, ?, ?, ?)', [

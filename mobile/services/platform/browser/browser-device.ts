@@ -6,6 +6,7 @@ import { storedJson } from '../../stored-json';
 import { pickChart } from '../pick-chart';
 import { sharedParts } from '../shared';
 import { openSqlite } from '../sqlite';
+import { browserDocuments } from './documents';
 import { browserPasskeys } from './passkeys';
 
 const isSignedIn = storedJson<true>(sharedParts.preferences, 'signed-in');
@@ -38,6 +39,7 @@ export function browserDevice(serverUrl: string): Device {
       return () => window.removeEventListener('online', listener);
     },
     files: { pickChart: () => pickChart((asset) => asset.file), shareCsv: download },
+    documents: browserDocuments,
     passkeys: browserPasskeys,
   };
 }

@@ -6,8 +6,10 @@ import type { Device, TextStore } from '../../device';
 import { storedJson } from '../../stored-json';
 import { sharedParts } from '../shared';
 import { openSqlite } from '../sqlite';
+import { phoneDocuments } from './documents';
 import { phoneFiles } from './files';
 import { phonePasskeys } from './passkeys';
+import { phonePrinting } from './printing';
 
 const THIS_DEVICE_ONLY = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
@@ -35,6 +37,8 @@ export function phoneDevice(serverUrl: string): Device {
         if (isConnected) listener();
       }),
     files: phoneFiles,
+    documents: phoneDocuments,
+    thermal: phonePrinting,
     passkeys: phonePasskeys(serverUrl),
     biometrics: {
       isAvailable: isEnrolledAsync,

@@ -1,0 +1,56 @@
+import { formatRupees, monthOf, sum } from '@dohani/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PeriodChip } from '@/components/fields/PeriodChip';
+import { Facts } from '@/components/layout/Facts';
+import { Row } from '@/components/layout/Row';
+import { Screen } from '@/components/layout/Screen';
+import { Toolbar } from '@/components/layout/Toolbar';
+import { itemsIn, List } from '@/components/lists/List';
+import { ListRow } from '@/components/lists/ListRow';
+import { useGo } from '@/components/navigation/use-go';
+import { dotted, fullDayText } from '@/i18n/wording';
+import { useToday } from '@/store/hooks';
+import { useExpensesInfiniteQuery, useExpenseTotalsQuery } from './queries';
+
+export function ExpensesScreen() {
+  const { t } = useTranslation();
+  const go = useGo();
+  const [period, setPeriod] = useState(monthOf(useToday()));
+  const totals = itemsIn(useExpenseTotalsQuery(period).currentData);
+  const facts = [
+    ...totals.map(({ category, amount }) => ({ label: category, value: formatRupees(amount) })),
+    {
+      label: t('common.total'),
+      value: totals.length > 0 && formatRupees(sum(totals.map(({ amount }) => amount))),
+      isMain: true,
+    },
+  ];
+  return (
+    <Screen title={t('accounts.expenses')}>
+      <Toolbar>
+        <Row>
+          <PeriodChip value={period} onChange={setPeriod} />
+        </Row>
+      </Toolbar>
+      <List
+        query={useExpensesInfiniteQuery(period)}
+        header={
+          <Toolbar>
+            <Facts facts={facts} />
+          </Toolbar>
+        }
+        add={{ label: t('accounts.addExpense'), onPress: () => go.navigate('ExpenseForm') }}
+        empty={{ icon: 'wallet-outline', title: t('accounts.noExpenses') }}
+        row={({ id, date, category, amount, note }) => (
+          <ListRow
+            title={category}
+            subtitle={dotted(fullDayText(t, date), note)}
+            figure={formatRupees(amount)}
+            onPress={() => go.navigate('ExpenseForm', { id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
