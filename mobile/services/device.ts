@@ -33,7 +33,7 @@ export interface Passkeys {
   add(api: Api, language: Language, ticket: string): Promise<void>;
 }
 
-export interface Biometrics {
+interface Biometrics {
   isAvailable(): Promise<boolean>;
   confirm(prompt: { promptMessage: string; cancelLabel: string }): Promise<boolean>;
 }

@@ -18,7 +18,7 @@ const STYLE = `
   table { width: 100%; margin-top: 10px; border-collapse: collapse; }
   tr, .sums, footer { break-inside: avoid; page-break-inside: avoid; }
   caption { font-weight: 700; text-align: left; }
-  th, td { padding: 2px 6px; text-align: right; vertical-align: top; }
+  th, td { padding: 0 6px; text-align: right; vertical-align: top; }
   th:first-child, td:first-child, .facts td { text-align: left; }
   .facts td { overflow-wrap: anywhere; }
   .facts td:first-child { width: 110px; color: ${muted}; }

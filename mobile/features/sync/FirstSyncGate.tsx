@@ -7,6 +7,9 @@ import { ProblemNotice } from '@/components/feedback/Notice';
 import { Text } from '@/components/Text';
 import { usePalette } from '@/components/theme';
 import { useAppSelector, useServices } from '@/store/hooks';
+import { useMilkmenQuery } from '../milkmen/queries';
+import { useParties } from '../parties/queries';
+import { useProductsQuery } from '../products/queries';
 import { Welcome } from '../sign-in/Welcome';
 import { useLastSyncQuery } from './queries';
 
@@ -16,7 +19,13 @@ export function FirstSyncGate({ children }: { children: ReactNode }) {
     selectFromResult: ({ data }) => ({ isSynced: data && Boolean(data.syncedAt) }),
   });
   if (isSynced === undefined) return null;
-  return isSynced ? children : <Progress />;
+  return isSynced ? <WithNames>{children}</WithNames> : <Progress />;
+}
+
+/** Keeps these lists in memory, so that no screen draws a row before it has the row's name. */
+function WithNames({ children }: { children: ReactNode }) {
+  const lists = [useMilkmenQuery(), useProductsQuery(), useParties('customer').query];
+  return lists.every((list) => list.currentData ?? list.error) ? children : null;
 }
 
 function Progress() {

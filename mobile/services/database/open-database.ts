@@ -10,8 +10,6 @@ export async function openDatabase(sql: Sql, migrations = MIGRATIONS): Promise<D
     transaction: (work) => queue.add(() => committed(sql, work)),
   };
 
-  await sql('PRAGMA locking_mode = EXCLUSIVE');
-  await sql('PRAGMA journal_mode = WAL');
   // A commit must outlast a flat battery.
   await sql('PRAGMA synchronous = FULL');
 

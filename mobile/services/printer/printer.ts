@@ -29,7 +29,7 @@ export const networkPrinterSchema = object({
     ),
 });
 
-export interface PrinterConnection {
+interface PrinterConnection {
   write(bytes: Uint8Array): Promise<unknown>;
   close(): Promise<unknown>;
 }
