@@ -6,4 +6,9 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 
 // NativeWind's rem is 14 on a phone unless it is told otherwise.
-module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });
+module.exports = withNativeWind(config, {
+  input: require.resolve('./global.css'),
+  configPath: require.resolve('./tailwind.config.js'),
+  disableTypeScriptGeneration: true,
+  inlineRem: 16,
+});

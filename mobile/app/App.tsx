@@ -7,7 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { SheetHost } from '@/components/dialogs/sheets';
-import { ToastHost } from '@/components/feedback/toast';
+import { ToastHost } from '@/components/feedback/ToastHost';
 import { SchemeContext, Themed } from '@/components/theme';
 import { UnlockScreen } from '@/features/app-lock/UnlockScreen';
 import { useLocked } from '@/features/app-lock/use-locked';

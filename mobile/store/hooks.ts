@@ -15,7 +15,7 @@ export function useProvided<Value>(context: Context<Value | null>): Value {
 }
 
 export const useAppSelector = useSelector.withTypes<ReturnType<AppStore['getState']>>();
-export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
+const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
 export const useServices = () => useProvided(ServicesContext);
 export const useMember = () => useProvided(MemberContext);
 export const useCan = (permission: Permission) => can(useMember().role, permission);

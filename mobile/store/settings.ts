@@ -5,7 +5,7 @@ import type { Printer } from '@/services/printer/printer';
 import { storedJson } from '@/services/stored-json';
 
 export const THEMES = ['light', 'dark', 'system'] as const;
-export type Theme = (typeof THEMES)[number];
+type Theme = (typeof THEMES)[number];
 
 /** Choices that belong to the device, whoever is signed in. */
 export interface Settings {

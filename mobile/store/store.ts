@@ -1,4 +1,4 @@
-import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { configureStore } from '@reduxjs/toolkit';
 import type { Services } from '@/services/services';
 import { accountSlice } from './account';
 import { connectionSlice } from './connection';
@@ -9,7 +9,13 @@ import { settingsSlice, storedSettings, type Settings } from './settings';
 export function createStore(services: Services, settings: Settings) {
   const { session, device } = services;
   const store = configureStore({
-    reducer: combineSlices(settingsSlice, accountSlice, connectionSlice, deviceData, serverData),
+    reducer: {
+      settings: settingsSlice.reducer,
+      account: accountSlice.reducer,
+      connection: connectionSlice.reducer,
+      deviceData: deviceData.reducer,
+      serverData: serverData.reducer,
+    },
     preloadedState: { settings, account: session.account },
     // These two checks walk every chart cell on every action.
     middleware: (defaults) =>

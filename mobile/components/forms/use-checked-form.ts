@@ -1,7 +1,7 @@
 import { isProblemCode, type Problem } from '@dohani/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
-import { get, useForm, useWatch, type FieldError, type Resolver } from 'react-hook-form';
+import { get, useForm, useWatch, type FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { AnyObjectSchema, InferType } from 'yup';
 import { problemOf } from '@/services/problem-error';
@@ -26,7 +26,7 @@ export function useCheckedForm<Schema extends AnyObjectSchema>(
   const { t } = useTranslation();
   const [problem, setProblem] = useState<Problem | null>(null);
   const { control, formState, handleSubmit, setError, setValue } = useForm<Loose>({
-    resolver: yupResolver(schema) as Resolver<Loose>,
+    resolver: yupResolver(schema),
     defaultValues: defaults,
   });
   const { errors, isDirty, isSubmitted, isSubmitting } = formState;

@@ -1,11 +1,11 @@
-import type { Connection, QueryValues, ResultSetHeader, RowDataPacket } from 'mysql2/promise';
+import type { Connection, ResultSetHeader, RowDataPacket } from 'mysql2/promise';
 
 /** Runs statements, on the pool or inside one transaction. */
 export class Sql {
   constructor(private readonly connection: Pick<Connection, 'query'>) {}
 
   async rows<Row>(statement: string, values: unknown[] = []): Promise<Row[]> {
-    const [rows] = await this.connection.query<RowDataPacket[]>(statement, values as QueryValues);
+    const [rows] = await this.connection.query<RowDataPacket[]>(statement, values);
     return rows as Row[];
   }
 
@@ -16,7 +16,7 @@ export class Sql {
 
   /** Answers how many rows the statement matched. */
   async run(statement: string, values: unknown[] = []): Promise<number> {
-    const [result] = await this.connection.query<ResultSetHeader>(statement, values as QueryValues);
+    const [result] = await this.connection.query<ResultSetHeader>(statement, values);
     return result.affectedRows;
   }
 }

@@ -12,7 +12,7 @@ export function validated<Schema extends AnyObjectSchema>(
   input: unknown,
 ): InferType<Schema> {
   try {
-    return schema.validateSync(input ?? {}, { stripUnknown: true }) as InferType<Schema>;
+    return schema.validateSync(input ?? {}, { stripUnknown: true });
   } catch (error) {
     // Yup throws a TypeError for a value that cannot even be made text, such as {"toString": 1}.
     if (!(error instanceof ValidationError)) throw new Refusal(400, 'bad_request');

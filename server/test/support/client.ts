@@ -8,7 +8,7 @@ export function clientOf(url, headers = {}) {
   return { get: call('get'), post: call('post'), put: call('put'), delete: call('delete') };
 }
 
-export const bearer = (accessToken) => ({ authorization: `Bearer ${accessToken}` });
+const bearer = (accessToken) => ({ authorization: `Bearer ${accessToken}` });
 
 export async function signInAt({ url, mailbox }, email = anEmail()) {
   await clientOf(url).post('/auth/email/request', { email }).expect(200);

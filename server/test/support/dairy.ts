@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { server, signIn } from './server.js';
+import { signIn } from './server.js';
 
 export const synced = (fields) => ({
   id: randomUUID(),

@@ -4,15 +4,6 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import type { Action } from '../buttons/use-action';
 import { Notice } from './Notice';
 
-export function toast(text: string, tone: 'good' | 'bad' = 'good', action?: Action): void {
-  Toast.show({
-    type: tone,
-    text1: text,
-    props: { action },
-    visibilityTime: tone === 'bad' ? 8000 : 2500,
-  });
-}
-
 const drawToast = ({
   type,
   text1 = '',

@@ -1,7 +1,6 @@
-import type { Config } from 'tailwindcss';
-import { PALETTES } from './constants/colours';
+const { PALETTES } = require('./constants/colours');
 
-export default {
+module.exports = {
   content: ['./{app,routes,features,components}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
@@ -9,4 +8,4 @@ export default {
     // These replace Tailwind's own colours, so that only ours can be named.
     colors: Object.fromEntries(Object.keys(PALETTES.light).map((name) => [name, `var(--${name})`])),
   },
-} satisfies Config;
+};
