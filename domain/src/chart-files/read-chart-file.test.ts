@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { doubtsAbout } from '../charts/doubts.js';
 import { fileText } from './file-text.js';
 import { readChartFile } from './read-chart-file.js';
 
@@ -9,6 +10,7 @@ const cellsIn = (text, answers) => {
 };
 
 const CLEAN = 'FAT/SNF,8.4,8.5\n3.9,37.35,37.6\n4.0,37.75,38\n';
+const LIST = 'FAT,SNF,Rate\n3.9,8.4,37.35\n3.9,8.5,37.6\n4,8.4,37.75\n4,8.5,38\n';
 const RATES = [
   [3.9, 8.4, 37.35],
   [3.9, 8.5, 37.6],
@@ -64,6 +66,37 @@ test.each([
     'a list that repeats a rate',
     'fat,snf,rate\n3.9,8.4,37.35\n3.9,8.5,37.6\n4,8.4,37.75\n4,8.5,38\n4,8.5,38.00',
   ],
+  ['steps that name their axis', ',SNF 8.4,SNF 8.5\nFAT 3.9,37.35,37.6\nFAT 4.0,37.75,38'],
+  ['a label beside the row heads', ',,SNF\n,,8.4,8.5\nFAT,3.9,37.35,37.6\n,4.0,37.75,38'],
+  ['serial numbers beside an empty corner', 'Sr,,8.4,8.5\n1,3.9,37.35,37.6\n2,4.0,37.75,38'],
+  ['row heads repeated on the right', 'FAT,8.4,8.5,FAT\n3.9,37.35,37.6,3.9\n4.0,37.75,38,4.0'],
+  ['a title of labelled numbers', `FAT rate,650,SNF rate,280\nRoute,4,Centre,12\n${CLEAN}`],
+  ['a title with a quoted word', `"Sagar" rate chart\n${CLEAN}`],
+  ['a footnote of one word and a number', `${CLEAN}Bonus,2`],
+  ['a footnote of terms', `${CLEAN}Min FAT,3.0,Min SNF,8.0`],
+  ['a comment that reads like a total', CLEAN.replace('38', '38,average')],
+  ['a comment that names a milk', CLEAN.replace('38', '38,same as buffalo')],
+  ['a note that names a milk', CLEAN.replace('4.0', 'Note: buffalo milk is paid apart\n4.0')],
+  ['spaces after currency marks', 'FAT / SNF 8.4 8.5\n3.9 Rs 37.35 Rs 37.6\n4.0 ₹ 37.75 ₹ 38'],
+  [
+    'columns continued under an empty corner',
+    ',8.2,8.4\n3.9,,37.35\n4,,37.75\n\n,8.5,8.6\n3.9,37.6\n4,38',
+  ],
+  ['a list with a phone number below', `${LIST}Mobile,9876543210`],
+  ['a list with numbered columns', LIST.replace('\n', '\n1,2,3\n')],
+  ['a list with headings in two rows', LIST.replace('FAT,SNF,Rate', 'Quality,,Rate\nFAT,SNF,')],
+  [
+    'a list folded side by side',
+    'FAT,SNF,Rate,,FAT,SNF,Rate\n3.9,8.4,37.35,,4,8.5,38\n3.9,8.5,37.6\n4,8.4,37.75',
+  ],
+  [
+    'a list with a chart number',
+    'Rate chart no,FAT,SNF,Rate/L\n7,3.9,8.4,37.35\n7,3.9,8.5,37.6\n7,4,8.4,37.75\n7,4,8.5,38',
+  ],
+  [
+    'a title padded to the last column of the sheet',
+    `${`Rates${','.repeat(16_383)}\n`.repeat(2)}${CLEAN}`,
+  ],
 ])('%s gives the same rates', (_, text) => {
   expect(cellsIn(text)).toEqual(RATES);
 });
@@ -83,6 +116,40 @@ test('LR is another name for CLR', () => {
 test('FAT and rate alone pay the same at all 51 SNF steps', () => {
   const rates = read('fat,rate\n4.0,38').rates.cells.map((cell) => cell.rate);
   expect(rates).toEqual(Array(51).fill(38));
+});
+
+test.each([
+  ['across', 'FAT,3.9,4.0\nRate,37,38'],
+  ['across, continued below', 'FAT,3.8,3.9\nRate,-,37\n\nFAT,4.0\nRate,38'],
+  ['side by side', 'FAT,Rate,FAT,Rate\n3.9,37,4.0,38'],
+  ['under numbered columns', 'Sr,FAT,Rate\n1,2,3\n1,3.9,37\n2,4.0,38'],
+])('FAT and rate alone may run %s', (_, text) => {
+  expect(cellsIn(text)).toEqual(cellsIn('FAT,Rate\n3.9,37\n4.0,38'));
+});
+
+test.each([
+  ['a dairy called Gayatri', `गायत्री डेयरी\n${CLEAN}`],
+  ['M for the morning shift', 'Shift,FAT,Rate\nM,4.0,38'],
+])('%s is not a milk type', (_, text) => {
+  expect(read(text).milkType).toBeNull();
+});
+
+test('a very wide header over many short rows is read', () => {
+  const text = `FAT/SNF${',8.5'.repeat(20_000)}\n${'4,38\n'.repeat(20_000)}`;
+  expect(cellsIn(text)).toEqual([[4, 8.5, 38]]);
+});
+
+test('a lost point in the last rate of a FAT-only list is pointed out', () => {
+  const { rates } = read('FAT,Rate\n3.8,36.5\n3.9,37.5\n4.0,385');
+  expect(doubtsAbout(rates, rates.mode)[0]).toMatchObject({
+    code: 'rate_far_above',
+    cell: { fat: 4 },
+  });
+});
+
+test('a FAT-only list in whole steps raises no doubt', () => {
+  const { rates } = read('FAT,Rate\n3,24\n4,32\n5,40');
+  expect(doubtsAbout(rates, rates.mode)).toEqual([]);
 });
 
 test('steps outside the allowed range are left out with a notice', () => {
@@ -113,6 +180,15 @@ describe('when both axes could be FAT', () => {
     expect(read('FAT/SNF,9.0,11.5\n7.0,60,61\n7.1,62,63').rates.fatSteps).toEqual([7, 7.1]);
   });
 
+  test('a corner that the values make unlikely is asked about', () => {
+    expect(read('FAT/SNF,6,8,10\n8.5,45,60,75\n9,46,61,76').kind).toBe('which_is_fat');
+  });
+
+  test('each milk follows its own corner', () => {
+    const text = `Cow\nFAT/SNF${body}\nBuffalo\nSNF/FAT${body}`;
+    expect(read(text, { milk: 'buffalo' }).rates.fatSteps).toEqual([9, 9.1]);
+  });
+
   test('without labels the owner is asked', () => {
     expect(read(body).kind).toBe('which_is_fat');
   });
@@ -126,6 +202,15 @@ describe.each([
   ['a type column', 'Type,FAT,SNF,Rate\nCow,4,8.5,38\nभैंस,5.5,9,55'],
   ['a rate column each', 'FAT,SNF,Cow rate,Buffalo rate\n4,8.5,38,\n5.5,9,,55'],
   ['a titled grid each', 'Cow milk\nFAT/SNF,8.5\n4,38\nBuffalo milk\nFAT/SNF,9\n5.5,55'],
+  ['initials in a type column', 'Type,FAT,SNF,Rate\nC,4,8.5,38\nB,5.5,9,55'],
+  ['their names under one Rate', 'FAT,SNF,Rate,\n,,Cow,Buffalo\n4,8.5,38,\n5.5,9,,55'],
+  ['lists side by side', 'Cow,,,Buffalo\nFAT,SNF,Rate,FAT,SNF,Rate\n4,8.5,38,5.5,9,55'],
+  [
+    'grids side by side',
+    'Cow,,,,Buffalo\nFAT/SNF,8.4,8.5,,FAT/SNF,9\n4,37,38,,5.5,55\n4.1,38,39,,,',
+  ],
+  ['a grid above a list', `Cow\n${CLEAN}Buffalo\nFAT,SNF,Rate\n5.5,9,55`],
+  ['a list above a grid', `Cow\n${LIST}Buffalo\nFAT/SNF,9,9.1\n5.5,55,`],
 ])('two milk types with %s', (_, text) => {
   test('are not merged', () => {
     expect(read(text)).toEqual({ kind: 'which_milk', choices: ['cow', 'buffalo'] });
@@ -192,6 +277,30 @@ test.each([
     { line: 3 },
   ],
   ['an unclosed quote', `${CLEAN}"4.1,38,39\n4.2,39,40`, 'file_open_quote', { line: 4 }],
+  [
+    'a row head in words',
+    `${CLEAN}FAT above 4,39,40`,
+    'file_bad_step',
+    { line: 4, text: 'FAT above 4' },
+  ],
+  ['a FAT in words', 'FAT,Rate\n3.9,37\nfour or more,38', 'file_bad_step', { line: 3 }],
+  ['a rate in words', 'FAT,Rate\n3.9,37\n4,see note', 'file_bad_rate', { line: 3 }],
+  ['a comma typed for a point', LIST.replace('37.75', '37,75'), 'file_missing_step', { line: 4 }],
+  ['a row beside its list', `${LIST},,,,4.1,8.5,39`, 'file_missing_step', { line: 6, text: '39' }],
+  ['a rate beside a new rate', 'FAT,Rate,New rate\n4,37,38', 'file_unclear_columns', { line: 1 }],
+  ['FAT alone under a list with SNF', `${LIST}FAT,Rate\n4,39`, 'file_missing_step', { line: 7 }],
+  [
+    'SNF alone beside an unknown heading',
+    'SNF,Pay\n8.4,37\n8.5,38',
+    'file_no_fat_column',
+    { line: 1 },
+  ],
+  [
+    'a letter among decimal commas',
+    'FAT;Rate\n3,9;37,35\n4,0;3B,25',
+    'file_bad_rate',
+    { text: '3B,25' },
+  ],
 ])('%s is refused with its place', (_, text, code, details) => {
   expect(read(text).problem).toMatchObject({ code, details });
 });
@@ -200,6 +309,7 @@ test.each([
   ['an empty file', ' \n,,,\n', 'file_empty'],
   ['a workbook', 'PK\x03\x04xl/workbook.xml', 'file_is_workbook'],
   ['an old workbook', fileText(Buffer.from('d0cf11e0a1b11ae1', 'hex')), 'file_is_workbook'],
+  ['a table of readings', 'FAT,CLR,SNF\n4,27,8.2\n4,28,8.5', 'file_has_no_chart'],
   ['a letter', 'Dear members, the rates will change soon.', 'file_has_no_chart'],
 ])('%s is refused by name', (_, text, code) => {
   expect(read(text).problem.code).toBe(code);

@@ -11,9 +11,10 @@ import type { Problem } from '../problems/problem.js';
 import { chooseAxes, type FatPlace } from './steps/axes.js';
 import { buildGrid } from './steps/build-grid.js';
 import { takeDetails } from './steps/details.js';
-import { readGrid } from './steps/grid.js';
-import { readBareList, readHeadedList } from './steps/list.js';
+import { findRates } from './steps/find-rates.js';
+import { distinct, type FoundRate } from './steps/found-rate.js';
 import { FileRefusal } from './steps/refusal.js';
+import { sortRows } from './steps/row-kinds.js';
 import { splitIntoRows } from './steps/rows.js';
 import { milkTypeIn } from './steps/words.js';
 
@@ -57,22 +58,25 @@ export function readChartFile(file: ChartFile, answers: ChartAnswers = {}): Char
 
 function readChart(text: string, answers: ChartAnswers): ChartInFile | ChartQuestion {
   const { details, formula, rows } = takeDetails(splitIntoRows(text));
-  const table = readHeadedList(rows) ?? readGrid(rows) ?? readBareList(rows);
-  if (table.rates.length === 0) {
+  const everyRate = findRates(sortRows(rows));
+  if (everyRate.length === 0) {
     if (!formula) throw new FileRefusal('file_has_no_chart');
     const rates = { mode: 'formula', ...formula, ...NO_GRID } as const;
     return { kind: 'chart', ...details, rates, lineByCell: new Map(), notices: [] };
   }
 
-  const milks = [...new Set(table.rates.map((found) => found.milk))];
+  const milks = distinct(everyRate.map((each) => each.milk));
   const milk = milks.length === 1 ? milks[0] : milks.find((each) => each === answers.milk);
   if (milk === undefined) return { kind: 'which_milk', choices: milks };
-  const found = table.rates.filter((each) => each.milk === milk);
+  const found = everyRate.filter((each) => each.milk === milk);
 
-  const first = [...new Set(found.map((each) => each.first))];
-  const second = [...new Set(found.flatMap((each) => each.second ?? []))];
-  const axes = chooseAxes({ first, second }, table.labels, answers.fatPlace);
-  if (!axes) return { kind: 'which_is_fat', first: rangeOf(first), second: rangeOf(second) };
+  const steps = stepsOf(found);
+  const labels = found[0]?.labels ?? {};
+  let axes = chooseAxes(steps, labels, answers.fatPlace);
+  // Only our own export has this detail, and it always writes FAT down the side.
+  if (details.betweenSteps) axes ??= chooseAxes(steps, labels, 'first');
+  if (!axes)
+    return { kind: 'which_is_fat', first: rangeOf(steps.first), second: rangeOf(steps.second) };
 
   const { grid, lineByCell, notices } = buildGrid(found, axes);
   return {
@@ -82,5 +86,12 @@ function readChart(text: string, answers: ChartAnswers): ChartInFile | ChartQues
     rates: { mode: axes.mode, ...NO_FORMULA, ...grid },
     lineByCell,
     notices,
+  };
+}
+
+function stepsOf(found: FoundRate[]) {
+  return {
+    first: distinct(found.map((each) => each.first)),
+    second: distinct(found.map((each) => each.second)),
   };
 }

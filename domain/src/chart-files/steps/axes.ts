@@ -2,7 +2,7 @@ import { GRID_COLUMNS, type GridMode } from '../../charts/chart.js';
 import { FAT_RANGE, SNF_RANGE } from '../../milk/readings.js';
 import { isWithin, rangeOf, type Range } from '../../numbers/decimal.js';
 import { FileRefusal } from './refusal.js';
-import type { AxisLabels } from './table.js';
+import type { AxisLabels } from './found-rate.js';
 
 export type FatPlace = 'first' | 'second';
 
@@ -27,6 +27,8 @@ const BELIEVABLE_COLUMNS: Record<GridMode, Range> = {
   fat_clr: GRID_COLUMNS.fat_clr.range,
 };
 
+const LOWEST_USUAL_SNF = 7;
+
 /** Tells the axes apart by their values, then by their labels. Null when the owner must say. */
 export function chooseAxes(steps: Steps, labels: AxisLabels, answer?: FatPlace): Axes | null {
   const options = optionsFor(steps).filter(
@@ -37,7 +39,10 @@ export function chooseAxes(steps: Steps, labels: AxisLabels, answer?: FatPlace):
   if (answer) return options.find((option) => option.fatPlace === answer) ?? best;
 
   const labelled = options.find((option) => option.fatPlace === labelledFatPlace(labels));
-  if (best.fit === runnerUp?.fit) return labelled ?? options.find(isTooRichForSnf) ?? null;
+  if (best.fit === runnerUp?.fit) {
+    if (labelled) return looksTurnedRound(labelled) ? null : labelled;
+    return options.find(isTooRichForSnf) ?? null;
+  }
 
   const labelsCouldBeRight = labelled && labelled !== best && labelled.fit > 0.5;
   return labelsCouldBeRight && !hasWideFat(best) ? null : best;
@@ -74,9 +79,14 @@ function defiesLabels(option: Option, labels: AxisLabels): boolean {
 }
 
 /** Milk varies far more in FAT than in SNF, and real charts follow it. */
-function hasWideFat({ fats, cols }: Option): boolean {
+function hasWideFat({ fats, cols }: Pick<Option, 'fats' | 'cols'>): boolean {
   const span = (values: number[]) => rangeOf(values).max - rangeOf(values).min;
   return span(fats) >= 2 * span(cols);
+}
+
+/** People write "FAT/SNF" in the corner whichever way the chart runs. */
+function looksTurnedRound({ fats, cols }: Option): boolean {
+  return rangeOf(cols).min < LOWEST_USUAL_SNF && hasWideFat({ fats: cols, cols: fats });
 }
 
 function isTooRichForSnf(option: Option): boolean {

@@ -6,8 +6,8 @@ import { formatRange, formatRate, formatReading } from '../../numbers/format.js'
 import type { Problem } from '../../problems/problem.js';
 import type { Axes } from './axes.js';
 import { readRate, type Cell } from './cells.js';
-import { FileRefusal } from './refusal.js';
-import type { FoundRate } from './table.js';
+import { FileRefusal, refusalAt } from './refusal.js';
+import { distinct, type FoundRate } from './found-rate.js';
 
 interface Placed {
   fat: number;
@@ -21,6 +21,7 @@ const EVERY_SNF = stepsBetween(SNF_RANGE, 0.1);
 export function buildGrid(found: FoundRate[], axes: Axes) {
   const columns = GRID_COLUMNS[axes.mode];
   const placed = found.map((each) => place(each, axes));
+  refuseMixedShapes(placed);
   const kept = placed.filter(
     ({ fat, col }) => isWithin(fat, FAT_RANGE) && (col === null || isWithin(col, columns.range)),
   );
@@ -45,8 +46,16 @@ export function buildGrid(found: FoundRate[], axes: Axes) {
   return { grid, lineByCell, notices };
 }
 
-const fatsOf = (placed: Placed[]) => placed.map(({ fat }) => fat);
-const colsOf = (placed: Placed[]) => placed.flatMap(({ col }) => col ?? []);
+const fatsOf = (placed: Placed[]) => distinct(placed.map(({ fat }) => fat));
+const colsOf = (placed: Placed[]) => distinct(placed.map(({ col }) => col));
+
+/** A chart pays by FAT alone or by two readings, never both. */
+function refuseMixedShapes(placed: Placed[]) {
+  const fatOnly = placed.find(({ col }) => col === null);
+  if (fatOnly && placed.some(({ col }) => col !== null)) {
+    throw refusalAt(fatOnly.cell, 'file_missing_step');
+  }
+}
 
 function place({ first, second, cell }: FoundRate, { fatPlace }: Axes): Placed {
   const rate = readRate(cell);

@@ -1,7 +1,7 @@
 import { BETWEEN_STEPS_RULES, CHART_MILK_TYPES, FACTOR_RANGE } from '../../charts/chart.js';
 import { isWithin, roundTo } from '../../numbers/decimal.js';
 import { fromSpreadsheetText } from '../../spreadsheets/csv.js';
-import type { Cell, Row } from './cells.js';
+import { isWords, type Cell, type Row } from './cells.js';
 import { refusalAt } from './refusal.js';
 import { milkTypeIn } from './words.js';
 
@@ -12,16 +12,10 @@ export function takeDetails(allRows: Row[]) {
   const values = new Map<string, Cell>();
   const rows: Row[] = [];
   for (const row of allRows) {
-    const [head, value, extra] = row.cells.filter((cell) => cell.text);
-    const label =
-      head?.text
-        .toLowerCase()
-        .replace(/[\s_:]+/g, ' ')
-        .trim() ?? '';
-    const isDetail = value && !extra && LABELS.includes(label);
-    if (isDetail) values.set(label, value);
+    const detail = detailIn(row);
+    if (detail) values.set(detail.label, detail.value);
     // The milk type stays as a title too, so that two exports in one file are not merged.
-    if (!isDetail || label === 'milk type') rows.push(row);
+    if (!detail || detail.label === 'milk type') rows.push(row);
   }
 
   const word = (label: string) => values.get(label)?.text.toLowerCase() ?? '';
@@ -33,6 +27,17 @@ export function takeDetails(allRows: Row[]) {
     betweenSteps: BETWEEN_STEPS_RULES.find((rule) => rule === word('between steps')) ?? null,
   };
   return { details, formula: formulaIn(values), rows };
+}
+
+function detailIn({ cells }: Row) {
+  if (!cells.some(isWords)) return null;
+  const [head, value, extra] = cells.filter((cell) => cell.text);
+  if (!head || !value || extra) return null;
+  const label = head.text
+    .toLowerCase()
+    .replace(/[\s_:]+/g, ' ')
+    .trim();
+  return LABELS.includes(label) ? { label, value } : null;
 }
 
 function formulaIn(values: Map<string, Cell>) {

@@ -1,101 +1,93 @@
-import { cellAt, hasNumber, readStep, type Cell, type Row } from './cells.js';
-import { isRemark, milkNamedIn, type AxisLabels, type FoundRate, type Table } from './table.js';
-import { axesIn } from './words.js';
+import { cellAt, isBlank, isFigure, readStep, stepIn, type Cell, type Row } from './cells.js';
+import type { AxisLabels, FoundRate } from './found-rate.js';
+import {
+  figuresIn,
+  findLayout,
+  holdsOnlySteps,
+  isAxisLabel,
+  labelsOf,
+  type GridLayout,
+} from './grid-layout.js';
+import { followsGap, isRemark, isUsualRate, milkOver, type SortedRow } from './row-kinds.js';
+
+/** One of the grids that stand side by side under a header. Most files have only one. */
+interface Grid {
+  header: Row;
+  side: number;
+  lastColumn: number;
+  labels: AxisLabels;
+}
 
 /** Reads steps across the top and down the side. Null when no row of steps tops the rates. */
-export function readGrid(rows: Row[]): Table | null {
+export function readGrid(rows: SortedRow[]): FoundRate[] | null {
   const layout = findLayout(rows);
   if (!layout) return null;
-  const { top, side } = layout;
+  const isHeader = headerTest(layout);
 
-  const rates: FoundRate[][] = [];
-  let header = top;
-  let milk = '';
-  for (const row of rows) {
-    const isAbove = row.line < top.line;
-    if (isAbove || isRemark(row)) {
-      milk = milkNamedIn(row.cells) ?? milk;
-      continue;
-    }
-    milk = milkNamedIn(row.cells.slice(0, side + 1)) ?? milk;
-    if (isHeaderAgain(row, top, side)) header = row;
-    else rates.push(ratesInRow(row, header, side, milk));
-  }
-  return { rates: rates.flat(), labels: labelsAround(top, rows[rows.indexOf(top) - 1], side) };
-}
-
-const namesAxis = (cell: Cell) => !hasNumber(cell) && axesIn(cell.text).length > 0;
-const numbersAfter = (row: Row, column: number) => row.cells.slice(column + 1).filter(hasNumber);
-
-/** `top` is the row of column steps, and `side` is the column of row steps. */
-function findLayout(rows: Row[]): { top: Row; side: number } | null {
-  const table = rows.filter((row) => !isRemark(row));
-  const rateRows = table.filter((row) => row.cells.filter(hasNumber).length > 1);
-  const leftEdge = rateRows.at(-1)?.cells.findIndex(hasNumber);
-  if (leftEdge === undefined) return null;
-  const edge = rateRows.reduce(
-    (least, row) => Math.min(least, row.cells.findIndex(hasNumber)),
-    leftEdge,
-  );
-
-  // A title may hold a number or two, but it does not span the table.
-  const width = table.reduce((most, row) => Math.max(most, numbersAfter(row, edge).length), 0);
-  const top = table.find(
-    (row) => numbersAfter(row, edge).length > width / 2 || isCorner(cellAt(row, edge)),
-  );
-  if (!top) return null;
-
-  // The corner's label finds the side when a column of serial numbers comes first.
-  const beforeSteps = top.cells.slice(edge, numbersAfter(top, edge)[0]?.column);
-  const side = beforeSteps.find(namesAxis)?.column ?? edge;
-  // Some analysers write 0 in the corner. Any other number there starts a row of rates.
-  return cellAt(top, side).number ? null : { top, side };
-}
-
-const isCorner = (cell: Cell) => axesIn(cell.text).length === 2;
-
-/** A header is repeated on each printed page, or to go on with further columns. */
-function isHeaderAgain(row: Row, top: Row, side: number): boolean {
-  const head = cellAt(row, side);
-  if (head.number) return false;
-  const steps = (header: Row) =>
-    numbersAfter(header, side)
-      .map((cell) => cell.number)
-      .join();
-  return namesAxis(head) || steps(row) === steps(top);
-}
-
-function ratesInRow(row: Row, header: Row, side: number, milk: string): FoundRate[] {
   const rates: FoundRate[] = [];
-  for (let column = side + 1; column < Math.max(row.cells.length, header.cells.length); column++) {
-    const cell = cellAt(row, column);
-    const step = cellAt(header, column);
-    const isBesideTable = !hasNumber(cell) && !/\d/.test(step.text) && !hasNumber(step);
-    if (isBesideTable) continue;
-    rates.push({
-      first: readStep(cellAt(row, side), cell),
-      second: readStep(step, cell),
-      cell,
-      milk,
-    });
+  let grids: Grid[] = [];
+  rows.forEach((row, index) => {
+    if (row.line < layout.top.line || isRemark(row)) return;
+    const above = rows[index - 1];
+    if (isHeader(row, above)) grids = gridsUnder(row, layout.side, above, rows[index + 1]);
+    else if (!isFootnote(row, layout.side)) {
+      for (const rate of ratesInRow(row, grids)) rates.push(rate);
+    }
+  });
+  return rates;
+}
+
+/** A header comes again on each printed page, for further columns, or for another milk. */
+function headerTest({ top, side }: GridLayout) {
+  const stepsOf = (row: Row) => figuresIn(row).map(stepIn).join();
+  const topSteps = stepsOf(top);
+  const topCorner = cellAt(top, side).text;
+
+  return (row: SortedRow, above?: SortedRow): boolean => {
+    const head = cellAt(row, side);
+    if (isFigure(head) && head.number !== 0) return false;
+    if (stepsOf(row) === topSteps) return true;
+    if (isAxisLabel(head)) return head.text === topCorner || holdsOnlySteps(row);
+    return isBlank(head) && followsGap(row, above) && holdsOnlySteps(row);
+  };
+}
+
+/** Each further corner in the header starts another grid. */
+function gridsUnder(header: Row, firstSide: number, above?: Row, below?: Row): Grid[] {
+  const corners = header.cells.slice(figuresIn(header)[0]?.column).filter(isAxisLabel);
+  const sides = [firstSide, ...corners.map((corner) => corner.column)];
+  const firstLabels = labelsOf(header, firstSide, above, below);
+  return sides.map((side, index) => ({
+    header,
+    side,
+    lastColumn: (sides[index + 1] ?? Infinity) - 1,
+    labels: cellAt(header, side).axes.length > 1 ? labelsOf(header, side) : firstLabels,
+  }));
+}
+
+/** "Bonus, 2" is one. "four, 38" is not, since skipping it could lose a rate. */
+function isFootnote(row: SortedRow, side: number): boolean {
+  if (row.kind !== 'caption') return false;
+  const rest = row.cells.slice(side + 1);
+  return isFigure(cellAt(row, side)) ? rest.every(isBlank) : !rest.some(isUsualRate);
+}
+
+function ratesInRow(row: SortedRow, grids: Grid[]): FoundRate[] {
+  const rates: FoundRate[] = [];
+  for (const { header, side, lastColumn, labels } of grids) {
+    if (side >= row.cells.length) break;
+    const head = cellAt(row, side);
+    const milk = milkOver(row, side, lastColumn);
+    for (const cell of row.cells.slice(side + 1, lastColumn + 1)) {
+      const step = cellAt(header, cell.column);
+      if (isOutsideGrid(cell, head, step)) continue;
+      rates.push({ first: readStep(head, cell), second: readStep(step, cell), labels, cell, milk });
+    }
   }
   return rates;
 }
 
-/** The corner reads "side/top", unless an arrow says otherwise. The row above may name them too. */
-function labelsAround(top: Row, above: Row | undefined, side: number): AxisLabels {
-  const corner = cellAt(top, side).text;
-  const [one, other] = axesIn(corner);
-  const pointsAcrossFirst =
-    /^[^↓]*(→|->)/.test(corner) && axesIn(corner.split(/→|->/)[0] ?? '').length < 2;
-  if (one) return pointsAcrossFirst ? { first: other, second: one } : { first: one, second: other };
-
-  const onlyAxisIn = (cells: Cell[] = []) => {
-    const axes = cells.flatMap((cell) => axesIn(cell.text));
-    return axes.length === 1 ? axes[0] : undefined;
-  };
-  return {
-    first: onlyAxisIn(above?.cells.slice(0, side + 1)),
-    second: onlyAxisIn(above?.cells.slice(side + 1)),
-  };
+/** A comment beside the grid, or the space under a grid that is shorter than its neighbour. */
+function isOutsideGrid(cell: Cell, head: Cell, step: Cell): boolean {
+  return (!isFigure(cell) && !isFigure(step)) || (isBlank(cell) && isBlank(head));
 }

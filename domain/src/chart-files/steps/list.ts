@@ -1,68 +1,97 @@
-import { cellAt, hasNumber, readStep, type Row } from './cells.js';
-import { columnsByHeading, columnsByValue, type ListColumns } from './list-columns.js';
-import { isRemark, milkNamedIn, type FoundRate, type Table } from './table.js';
-import { axesIn, milkTypeIn } from './words.js';
+import { isWithin } from '../../numbers/decimal.js';
+import { cellAt, hasNumber, isBlank, isFigure, readStep, type Row } from './cells.js';
+import type { AxisLabels, FoundRate } from './found-rate.js';
+import { mayBeStep } from './grid-layout.js';
+import { columnsByValue, headsSteps, type ListColumns } from './list-columns.js';
+import { FileRefusal, refusalAt } from './refusal.js';
+import { isRemark, isUsualRate, milkOver, type SortedRow } from './row-kinds.js';
+import { milkInColumn } from './words.js';
 
-const bodyOf = (rows: Row[]) => rows.filter((row) => !isRemark(row));
-
-const mayHeadList = ({ cells }: Row) =>
-  !cells.some(hasNumber) &&
-  cells.filter((cell) => cell.text).length > 1 &&
-  cells.some((cell) => axesIn(cell.text).length === 1);
-
-/** Reads one rate a row, under headings such as FAT, SNF and Rate. Null without those headings. */
-export function readHeadedList(rows: Row[]): Table | null {
-  const headers = rows.filter(mayHeadList);
-  const columnsFrom = new Map<Row, ListColumns>();
-  for (const [index, header] of headers.entries()) {
-    const end = headers[index + 1];
-    const body = bodyOf(rows.slice(rows.indexOf(header), end && rows.indexOf(end)));
-    const columns = isAboveGrid(body) ? null : columnsByHeading(header, body);
-    if (columns) columnsFrom.set(header, columns);
-  }
-  return columnsFrom.size > 0 ? readList(rows, columnsFrom) : null;
+export function mayHeadList({ cells }: Row): boolean {
+  return cells.length > 1 && !cells.some(isFigure) && cells.some((cell) => cell.axes.length === 1);
 }
 
-/** A grid's header starts further right than the rows under it, and has more than one step. */
-function isAboveGrid([top, next]: Row[]): boolean {
-  if (!top || !next) return false;
-  return (
-    top.cells.findIndex(hasNumber) > next.cells.findIndex(hasNumber) &&
-    top.cells.filter(hasNumber).length > 2
+/** Reads a list whose columns are known only by their values. */
+export function readBareList(rows: SortedRow[]): FoundRate[] {
+  const body = rows.filter(
+    (row) => row.kind === 'figures' && row.cells.filter(isFigure).length > 1,
   );
+  const [first] = body;
+  if (!first) return [];
+  const withoutTitles = rows.filter((row) => row.line >= first.line || row.cells.some(isUsualRate));
+  const columns = columnsByValue(first, body);
+  const above = rows[rows.indexOf(first) - 1];
+  const labels = above && mayHeadList(above) ? labelsOver(columns, above) : {};
+  return readList(withoutTitles, [{ ...columns, labels }]);
 }
 
-export function readBareList(rows: Row[]): Table {
-  const body = bodyOf(rows);
-  const first = body.find((row) => row.cells.filter(hasNumber).length > 1);
-  if (!first || !body[0]) return { rates: [], labels: {} };
-  return readList(rows, new Map([[body[0], columnsByValue(first, body)]]));
-}
-
-/** Each set of columns applies from its row until the next. */
-function readList(rows: Row[], columnsFrom: Map<Row, ListColumns>): Table {
-  const rates: FoundRate[] = [];
-  let columns: ListColumns | undefined;
-  let milk = '';
-  for (const row of rows) {
-    columns = columnsFrom.get(row) ?? columns;
-    milk = milkNamedIn(row.cells) ?? milk;
-    if (!columns || isRemark(row)) continue;
-
-    // A merged cell names the milk only on its first row.
-    const ownWord = columns.milk === undefined ? '' : cellAt(row, columns.milk).text.toLowerCase();
-    if (ownWord) milk = milkTypeIn(ownWord) ?? ownWord;
-    rates.push(...ratesInRow(row, columns, milk));
+/** Headings that name no rate can still show that the values were misjudged. */
+function labelsOver({ first, second, rates }: ListColumns, header: Row): AxisLabels {
+  const axisOver = (column?: number) => {
+    const cell = column === undefined ? undefined : header.cells[column];
+    return cell && headsSteps(cell) ? cell.axes[0] : undefined;
+  };
+  if (!cellAt(header, rates[0]?.column ?? 0).text) return {};
+  if (axisOver(rates[0]?.column)) throw new FileRefusal('file_has_no_chart');
+  if (second === undefined && (axisOver(first) ?? 'fat') !== 'fat') {
+    throw new FileRefusal('file_no_fat_column', { line: header.line });
   }
-  return { rates, labels: columns?.labels ?? {} };
+  return { first: axisOver(first), second: axisOver(second) };
 }
 
-function ratesInRow(row: Row, columns: ListColumns, milk: string): FoundRate[] {
-  return columns.rates.map((rate) => {
+/** Reads one rate a row from each of the lists, which stand side by side. */
+export function readList(rows: SortedRow[], lists: ListColumns[]): FoundRate[] {
+  const rates: FoundRate[] = [];
+  // A merged cell names the milk only on its first row.
+  const lastMilk = new Map<ListColumns, string>();
+  for (const row of rows) {
+    const countBefore = rates.length;
+    for (const list of lists) {
+      if (list.from >= row.cells.length) break;
+      if (!holdsRate(row, list)) continue;
+      refuseSpill(row, list);
+
+      const word = list.milk === undefined ? '' : cellAt(row, list.milk).text;
+      if (word) lastMilk.set(list, milkInColumn(word));
+      rates.push(...ratesInRow(row, list, lastMilk.get(list) ?? milkOver(row, list.from, list.to)));
+    }
+    if (rates.length === countBefore) refuseStrayRate(row, lists);
+  }
+  return rates;
+}
+
+function holdsRate(row: SortedRow, list: ListColumns): boolean {
+  if (isRemark(row)) return false;
+  const rates = list.rates.map(({ column }) => cellAt(row, column));
+  const hasSteps =
+    isFigure(cellAt(row, list.first)) && isFigure(cellAt(row, list.second ?? list.first));
+  if (row.kind === 'figures') return hasSteps || !rates.every(isBlank);
+  // "Bonus, 2" is a footnote. "four, 38" is not, since skipping it could lose a rate.
+  if (rates.some(isUsualRate)) return true;
+  return hasSteps && mayBeStep(cellAt(row, list.first)) && !rates.every(isBlank);
+}
+
+/** A row that has slipped out from under the headings. */
+function refuseStrayRate(row: SortedRow, lists: ListColumns[]) {
+  if (row.kind !== 'figures' || row.cells.filter(isFigure).length < 2) return;
+  const headed = { min: lists[0]?.from ?? 0, max: lists.at(-1)?.to ?? 0 };
+  const stray = row.cells.find((cell) => isUsualRate(cell) && !isWithin(cell.column, headed));
+  if (stray) throw refusalAt(stray, 'file_missing_step');
+}
+
+/** A comma typed for a point, as in 38,25, pushes a number past the last heading. */
+function refuseSpill(row: Row, { spill }: ListColumns) {
+  const cell = spill === undefined ? undefined : row.cells[spill];
+  if (cell && hasNumber(cell)) throw refusalAt(cell, 'file_missing_step');
+}
+
+function ratesInRow(row: Row, list: ListColumns, milk: string): FoundRate[] {
+  return list.rates.map((rate) => {
     const cell = cellAt(row, rate.column);
     return {
-      first: readStep(cellAt(row, columns.first), cell),
-      second: columns.second === undefined ? null : readStep(cellAt(row, columns.second), cell),
+      first: readStep(cellAt(row, list.first), cell),
+      second: list.second === undefined ? null : readStep(cellAt(row, list.second), cell),
+      labels: list.labels,
       cell,
       milk: rate.milk ?? milk,
     };
