@@ -1,5 +1,13 @@
 import { describe, expect, test } from 'vitest';
-import { aChart, anEntry, dairyWithEntry, newOwner, read, saved } from './support/dairy.js';
+import {
+  aChart,
+  anEntry,
+  corrected,
+  dairyWithEntry,
+  newOwner,
+  read,
+  saved,
+} from './support/dairy.js';
 import { finalize, generate } from './support/money.js';
 
 const defaultsOf = async (owner) =>
@@ -106,6 +114,13 @@ describe('re-rating', () => {
     await owner.post('/re-rating');
 
     expect((await owner.post('/re-rating')).body).toEqual({ entries: 0 });
+  });
+
+  test('a correction of litres made before it was heard of does not undo it', async () => {
+    const { owner, entry } = await dairyWithRaisedChart();
+    await owner.post('/re-rating');
+
+    expect((await saved(owner, 'collections', corrected(entry, { qtyL: 11 }))).amount).toBe(440);
   });
 
   test('an entry before the start keeps its rate', async () => {

@@ -40,7 +40,7 @@ test.each([
   ['fat', 13.1],
   ['snf', 5.9],
   ['rate', 1000],
-  ['date', '2027-02-30'],
+  ['date', '2026-02-30'],
 ])('%s of %s is refused by name', async (field, value) => {
   const { owner, milkman } = await dairyWithMilkman();
 
@@ -99,4 +99,12 @@ test('the pages of a long list hold each entry once', async () => {
 
   const ids = [...first.items, ...second.items].map((entry) => entry.id);
   expect([ids.length, new Set(ids).size, second.next]).toEqual([2250, 2250, null]);
+});
+
+test('an entry from a clock that is weeks ahead is refused for its date', async () => {
+  const { owner, milkman } = await dairyWithMilkman();
+
+  expect(
+    (await owner.post('/collections', anEntry(milkman, { date: '2027-02-06' }))).body.code,
+  ).toBe('future_date');
 });

@@ -50,10 +50,18 @@ test('a count sets the stock, and sending it again undoes no later sale', async 
   const { owner, product, customer, stock } = await newShop();
   const count = withId({ productId: product.id, stock: 7 });
   await owner.post('/products/counts', count);
-  await saved(owner, 'sales', aTrade(product, customer));
+  await saved(owner, 'sales', aTrade(product, customer, { date: '2027-01-07' }));
   await owner.post('/products/counts', count).expect(201);
 
   expect(await stock()).toBe(5);
+});
+
+test('a sale that arrives after a later day’s count is not taken from the stock again', async () => {
+  const { owner, product, customer, stock } = await newShop();
+  await owner.post('/products/counts', withId({ productId: product.id, stock: 8 }));
+  await saved(owner, 'sales', aTrade(product, customer, { date: '2027-01-05' }));
+
+  expect(await stock()).toBe(8);
 });
 
 test('changing a price leaves the stock alone', async () => {
@@ -137,8 +145,10 @@ describe('a delivery list', () => {
       subscriptionIds.push((await saved(owner, 'subscriptions', aSubscription(stop, product))).id);
     const list = async () =>
       (await read(owner, `/deliveries?date=2027-01-05&routeId=${route.id}`)).items;
-    const record = (ids) =>
-      owner.post('/deliveries', { date: '2027-01-05', subscriptionIds: ids }).expect(201);
+    const record = (ids, skippedIds) =>
+      owner
+        .post('/deliveries', { date: '2027-01-05', subscriptionIds: ids, skippedIds })
+        .expect(201);
     return { owner, first, subscriptionIds, list, record };
   }
 
@@ -152,11 +162,12 @@ describe('a delivery list', () => {
     expect((await list()).map((stop) => stop.subscriptionId)).toEqual(subscriptionIds);
   });
 
-  test('leaves an unticked stop due', async () => {
+  test('remembers an unticked stop, so that it is not charged later', async () => {
     const { subscriptionIds, list, record } = await routeOfTwo();
-    await record([subscriptionIds[0]]);
+    await record([subscriptionIds[0]], [subscriptionIds[1]]);
+    await record(subscriptionIds);
 
-    expect((await list()).map((stop) => stop.status)).toEqual(['recorded', 'due']);
+    expect((await list()).map((stop) => stop.status)).toEqual(['recorded', 'skipped']);
   });
 
   test('recorded from two phones makes one set of credit sales', async () => {

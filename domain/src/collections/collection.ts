@@ -50,6 +50,13 @@ export interface Collection extends CollectionWrite {
   finalBillNumber: string | null;
 }
 
+const PRICED_BY = ['fat', 'snf', 'clr', 'milkType', 'date', 'shift'] as const;
+type Priced = Pick<Collection, (typeof PRICED_BY)[number]>;
+
+/** Whether two versions of an entry agree in all that its rate depends on. */
+export const isPricedAlike = (one: Priced, other: Priced) =>
+  PRICED_BY.every((name) => one[name] === other[name]);
+
 export const collectionQuerySchema = datedQuerySchema.shape({
   milkmanId: idField().optional(),
   deleted: flagField(false),

@@ -30,6 +30,8 @@ export type DeliveryQuery = InferType<typeof deliveryQuerySchema>;
 export const deliveredSchema = object({
   date: dayField(),
   subscriptionIds: array(idField()).required(problem('required')),
+  /** The stops that took nothing. They are remembered, so that nobody records them later. */
+  skippedIds: array(idField()).default([]),
 });
 export type Delivered = InferType<typeof deliveredSchema>;
 
@@ -39,5 +41,5 @@ export interface Delivery extends TradeLine {
   customerId: string;
   /** The id of the one sale that this stop can make on this day. */
   saleId: string;
-  status: 'due' | 'recorded' | 'deleted';
+  status: 'due' | 'recorded' | 'skipped';
 }

@@ -27,9 +27,10 @@ export function DeliveriesScreen() {
   const [unticked, setUnticked] = useState<string[]>([]);
   const query = useDeliveriesQuery({ date, routeId: routeId ?? undefined });
   const [record] = useRecordDeliveriesMutation();
-  const ticked = itemsIn(query.currentData).filter(
-    (stop) => stop.status === 'due' && !unticked.includes(stop.saleId),
-  );
+  const due = itemsIn(query.currentData).filter((stop) => stop.status === 'due');
+  const skipped = due.filter((stop) => unticked.includes(stop.saleId));
+  const ticked = due.filter((stop) => !skipped.includes(stop));
+  const idsOf = (stops: Delivery[]) => stops.map((stop) => stop.subscriptionId);
 
   function row(stop: Delivery) {
     const { saleId, status } = stop;
@@ -68,12 +69,12 @@ export function DeliveriesScreen() {
     <Screen
       title={t('delivery.list')}
       footer={
-        ticked.length > 0 && (
+        due.length > 0 && (
           <Button
             label={t('delivery.record', { count: ticked.length })}
             disabled={isOffline}
             onPress={() =>
-              record({ date, subscriptionIds: ticked.map((stop) => stop.subscriptionId) }).unwrap()
+              record({ date, subscriptionIds: idsOf(ticked), skippedIds: idsOf(skipped) }).unwrap()
             }
           />
         )

@@ -44,6 +44,6 @@ test('an unticked stop is left out of the recorded sales', async () => {
   const { api } = await shop({ answers }, 'Delivery list', 'Meena', 'Record 1 credit sale');
 
   expect(api.sentTo('POST /deliveries')).toEqual([
-    { date: '2027-01-07', subscriptionIds: ['Anil'] },
+    { date: '2027-01-07', subscriptionIds: ['Anil'], skippedIds: ['Meena'] },
   ]);
 });

@@ -114,7 +114,7 @@ export const delivery = {
   paused: ['Paused', 'रुकी हुई'],
   list: ['Delivery list', 'डिलीवरी सूची'],
   empty: ['No deliveries on this day', 'इस दिन कोई डिलीवरी नहीं'],
-  statuses: { recorded: ['Recorded', 'दर्ज'], deleted: ['Sale deleted', 'बिक्री हटाई'] },
+  statuses: { recorded: ['Recorded', 'दर्ज'], skipped: ['Took nothing', 'नहीं लिया'] },
   record_one: ['Record {{count}} credit sale', '{{count}} उधार बिक्री दर्ज करें'],
   record_other: ['Record {{count}} credit sales', '{{count}} उधार बिक्री दर्ज करें'],
 } as const;

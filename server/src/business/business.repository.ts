@@ -65,7 +65,7 @@ export class BusinessRepository {
   async saveLogo(tx: Transaction, businessId: string, dataUri: string | null): Promise<void> {
     await tx.run('UPDATE businesses SET logo_data_uri = ?, logo_stamp = ? WHERE id = ?', [
       dataUri,
-      dataUri ? tx.takeStamps() : null,
+      dataUri ? tx.takeStamp() : null,
       businessId,
     ]);
   }

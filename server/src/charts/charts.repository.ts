@@ -29,7 +29,7 @@ export class ChartsRepository {
          AND start_date <=> ? AND start_shift <=> ?`,
       [
         sqlTime(chart.updatedAt),
-        tx.takeStamps(),
+        tx.takeStamp(),
         businessId,
         chart.milkType,
         chart.startDate,
@@ -58,7 +58,7 @@ export class ChartsRepository {
       JSON.stringify({ fatSteps, colSteps, cells }),
       sqlTime(chart.updatedAt),
       sqlTime(chart.deletedAt),
-      tx.takeStamps(),
+      tx.takeStamp(),
     ];
     await tx.run(
       `INSERT INTO charts (business_id, id, ${columns}) VALUES (?) ${orUpdate(columns)}`,

@@ -88,7 +88,7 @@ export class CollectionsRepository {
       entry.billId,
       sqlTime(entry.updatedAt),
       sqlTime(entry.deletedAt),
-      tx.takeStamps(),
+      tx.takeStamp(),
     ]);
     await tx.run(
       `INSERT INTO collections (business_id, id, created_by, created_at, ${columns})

@@ -1,9 +1,9 @@
 import {
   actionBetween,
-  amountFor,
+  addDays,
   can,
+  dayInIndia,
   entryValues,
-  isInPeriod,
   type Collection,
   type CollectionQuery,
   type CollectionWrite,
@@ -20,7 +20,8 @@ import { found, notDeleted, Refusal } from '../http/refusal.js';
 import { MilkmenRepository } from '../milkmen/milkmen.repository.js';
 import { MilkmenService } from '../milkmen/milkmen.service.js';
 import { asDeleted, latestWins, onlyRecord, type Change } from '../sync/latest-wins.js';
-import { CollectionsRepository, type HoldingBill } from './collections.repository.js';
+import { CollectionsRepository } from './collections.repository.js';
+import { keepingNewRate, toStore } from './entry-to-store.js';
 import { HistoryRepository, type EntryChange } from './history.repository.js';
 
 @Injectable()
@@ -82,6 +83,9 @@ export class CollectionsService {
       writes.map((write) => write.milkmanId),
     );
     const bills = await this.collections.billsHolding(tx, businessId, stored);
+    const reRated = await this.history.reRatedAmong(tx, businessId, stored);
+    // A day's grace, for a device whose time zone is ahead of India's.
+    const latestDate = addDays(dayInIndia(this.clock.now()), 1);
     const milkmanIds = new Set(milkmen.map((milkman) => milkman.id));
 
     const { results, changes, saved } = latestWins(writes, stored, {
@@ -96,8 +100,9 @@ export class CollectionsService {
         }
         if (!milkmanIds.has(write.milkmanId))
           throw new Refusal(422, 'unknown_milkman', { field: 'milkmanId' });
+        if (write.date > latestDate) throw new Refusal(422, 'future_date', { field: 'date' });
         return toStore(
-          write,
+          before && reRated.has(write.id) ? keepingNewRate(write, before) : write,
           before,
           bills.find((bill) => bill.id === before?.billId),
         );
@@ -112,21 +117,6 @@ export class CollectionsService {
     await this.history.add(tx, businessId, userId, changes.flatMap(toHistory));
     return results;
   }
-}
-
-/** The readings and rate are the device's, as on the slip. The amount and the bill are ours. */
-function toStore(write: CollectionWrite, before?: Collection, draft?: HoldingBill): Collection {
-  const staysInDraft =
-    draft?.milkmanId === write.milkmanId && isInPeriod(write.date, draft) && !write.deletedAt;
-  const entry = {
-    ...write,
-    amount: amountFor(write.qtyL, write.rate),
-    createdAt: before?.createdAt ?? write.createdAt ?? write.updatedAt,
-    billId: staysInDraft ? draft.id : null,
-    finalBillNumber: null,
-  };
-  if (before) entry.corrected = before.corrected || actionBetween(before, entry) === 'corrected';
-  return entry;
 }
 
 function toHistory({ before, after }: Change<Collection>): EntryChange[] {

@@ -6,7 +6,7 @@ import {
   type EntryValues,
 } from '@dohani/domain';
 import { Injectable } from '@nestjs/common';
-import { sqlTime, type Sql } from '../database/sql.js';
+import { anyOf, sqlTime, type Sql } from '../database/sql.js';
 import { found } from '../http/refusal.js';
 
 export interface EntryChange {
@@ -38,6 +38,15 @@ export class HistoryRepository {
        VALUES ?`,
       [rows],
     );
+  }
+
+  async reRatedAmong(sql: Sql, businessId: string, entries: Collection[]): Promise<Set<string>> {
+    const rows = await sql.rows<{ id: string }>(
+      `SELECT collection_id AS id FROM collection_changes
+       WHERE business_id = ? AND collection_id IN (?) AND action = 'rerated'`,
+      [businessId, anyOf(entries.map((entry) => entry.id))],
+    );
+    return new Set(rows.map((row) => row.id));
   }
 
   async savedBy(sql: Sql, businessId: string, id: string): Promise<string> {

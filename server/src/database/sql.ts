@@ -26,10 +26,8 @@ export class Transaction extends Sql {
   /** The stamp that the next changed row gets. */
   nextStamp = 0;
 
-  /** Takes one stamp for each changed row, and answers the first. */
-  takeStamps(count = 1): number {
-    this.nextStamp += count;
-    return this.nextStamp - count;
+  takeStamp(): number {
+    return this.nextStamp++;
   }
 
   /** Runs an UPDATE that sets `stamp = NEXT_STAMP`, which gives each row a stamp of its own. */

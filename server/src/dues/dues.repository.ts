@@ -38,7 +38,7 @@ export class DuesRepository {
     await tx.run(
       `INSERT INTO sms_log (business_id, id, party_id, due_amount, status, failure, sent_at, position)
        VALUES (?) ${orUpdate('status, failure')}`,
-      [[businessId, id, partyId, dueAmount, status, failure, sqlTime(sentAt), tx.takeStamps()]],
+      [[businessId, id, partyId, dueAmount, status, failure, sqlTime(sentAt), tx.takeStamp()]],
     );
   }
 }

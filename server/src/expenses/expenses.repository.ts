@@ -30,7 +30,7 @@ export class ExpensesRepository {
   ): Promise<void> {
     await tx.run(
       `INSERT INTO expenses (business_id, id, position, ${COLUMNS}) VALUES (?) ${orUpdate(COLUMNS)}`,
-      [[businessId, id, tx.takeStamps(), date, category, amount, note]],
+      [[businessId, id, tx.takeStamp(), date, category, amount, note]],
     );
   }
 

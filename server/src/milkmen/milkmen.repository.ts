@@ -63,7 +63,7 @@ export class MilkmenRepository {
       milkman.active,
       sqlTime(milkman.updatedAt),
       sqlTime(milkman.deletedAt),
-      tx.takeStamps(),
+      tx.takeStamp(),
     ]);
     await tx.run(
       `INSERT INTO milkmen (business_id, id, code, ${columns}) VALUES ? ${orUpdate(columns)}`,

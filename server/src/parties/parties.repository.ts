@@ -53,7 +53,7 @@ export class PartiesRepository {
   /** A customer who joins a route gets the stamp as their position, which puts them last. */
   async save(tx: Transaction, businessId: string, kind: PartyKind, party: Party): Promise<void> {
     const columns = 'name, phone, opening_balance, active, deleted_at, stamp';
-    const stamp = tx.takeStamps();
+    const stamp = tx.takeStamp();
     const { id, routeId, name, phone, openingBalance, active, deletedAt } = party;
     await tx.run(
       `INSERT INTO parties (business_id, id, kind, route_id, stop_position, ${columns}) VALUES (?)

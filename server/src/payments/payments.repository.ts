@@ -28,18 +28,7 @@ export class PaymentsRepository {
   async add(tx: Transaction, businessId: string, payments: Payment[]): Promise<void> {
     const rows = payments.map(({ id, partyType, partyId, amount, mode, date, batchId, note }) => {
       const who = partyType === 'milkman' ? [partyId, null] : [null, partyId];
-      return [
-        businessId,
-        id,
-        partyType,
-        ...who,
-        amount,
-        mode,
-        date,
-        batchId,
-        note,
-        tx.takeStamps(),
-      ];
+      return [businessId, id, partyType, ...who, amount, mode, date, batchId, note, tx.takeStamp()];
     });
     await tx.run(
       `INSERT INTO payments (business_id, id, party_type, milkman_id, party_id, amount, mode, date,

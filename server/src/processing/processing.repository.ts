@@ -41,7 +41,7 @@ export class ProcessingRepository {
     await tx.run(
       `INSERT INTO processing_batches (business_id, id, position, ${columns})
        VALUES (?) ${orUpdate(columns)}`,
-      [[businessId, id, tx.takeStamps(), date, milkInL, JSON.stringify(outputs)]],
+      [[businessId, id, tx.takeStamp(), date, milkInL, JSON.stringify(outputs)]],
     );
   }
 

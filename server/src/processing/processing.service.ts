@@ -3,7 +3,10 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.js';
 import { found } from '../http/refusal.js';
 import { ProductsService } from '../products/products.service.js';
+import { goodsIn, movesBetween } from '../products/stock-moves.js';
 import { ProcessingRepository } from './processing.repository.js';
+
+const stockMovesOf = ({ date, outputs }: ProcessingBatch) => goodsIn(date, outputs);
 
 @Injectable()
 export class ProcessingService {
@@ -24,10 +27,7 @@ export class ProcessingService {
   save(businessId: string, batch: ProcessingBatch): Promise<ProcessingBatch> {
     return this.database.write(businessId, async (tx) => {
       const before = await this.batches.find(tx, businessId, batch.id);
-      await this.products.moveStock(tx, businessId, {
-        added: batch.outputs,
-        taken: before?.outputs ?? [],
-      });
+      await this.products.moveStock(tx, businessId, movesBetween(before, batch, stockMovesOf));
       await this.batches.save(tx, businessId, batch);
       return batch;
     });
@@ -35,8 +35,8 @@ export class ProcessingService {
 
   remove(businessId: string, id: string): Promise<void> {
     return this.database.write(businessId, async (tx) => {
-      const { outputs } = found(await this.batches.find(tx, businessId, id));
-      await this.products.moveStock(tx, businessId, { added: [], taken: outputs });
+      const batch = found(await this.batches.find(tx, businessId, id));
+      await this.products.moveStock(tx, businessId, movesBetween(batch, null, stockMovesOf));
       await this.batches.remove(tx, businessId, id);
     });
   }

@@ -1,4 +1,4 @@
-import type { Product, StockCount } from '@dohani/domain';
+import { ALL_TIME, type Day, type Product, type StockCount } from '@dohani/domain';
 import { Injectable } from '@nestjs/common';
 import { anyOf, orUpdate, type Sql, type Transaction } from '../database/sql.js';
 import { changedIn, type StampWindow } from '../sync/stamp-window.js';
@@ -30,7 +30,7 @@ export class ProductsRepository {
     const columns = 'name, unit, price, stock, active, deleted_at, stamp';
     await tx.run(
       `INSERT INTO products (business_id, id, ${columns}) VALUES (?) ${orUpdate(columns)}`,
-      [[businessId, id, name, unit, price, stock, active, null, tx.takeStamps()]],
+      [[businessId, id, name, unit, price, stock, active, null, tx.takeStamp()]],
     );
   }
 
@@ -38,7 +38,7 @@ export class ProductsRepository {
     await tx.run(
       `UPDATE products SET active = FALSE, deleted_at = IF(has_history, NULL, ?), stamp = ?
        WHERE business_id = ? AND id = ?`,
-      [now, tx.takeStamps(), businessId, id],
+      [now, tx.takeStamp(), businessId, id],
     );
   }
 
@@ -52,7 +52,7 @@ export class ProductsRepository {
     const matched = await tx.run(
       `UPDATE products SET stock = stock + ?, has_history = TRUE, deleted_at = NULL, stamp = ?
        WHERE business_id = ? AND id = ?`,
-      [stockChange, tx.takeStamps(), businessId, id],
+      [stockChange, tx.takeStamp(), businessId, id],
     );
     return matched > 0;
   }
@@ -62,11 +62,20 @@ export class ProductsRepository {
     tx: Transaction,
     businessId: string,
     { id, productId, stock }: StockCount,
+    date: Day,
   ): Promise<boolean> {
     const added = await tx.run(
-      'INSERT IGNORE INTO stock_counts (business_id, id, product_id, stock) VALUES (?)',
-      [[businessId, id, productId, stock]],
+      'INSERT IGNORE INTO stock_counts (business_id, id, product_id, stock, date) VALUES (?)',
+      [[businessId, id, productId, stock, date]],
     );
     return added > 0;
+  }
+
+  async lastCountedOn(sql: Sql, businessId: string, id: string): Promise<Day> {
+    const count = await sql.row<{ date: Day | null }>(
+      'SELECT MAX(date) AS date FROM stock_counts WHERE business_id = ? AND product_id = ?',
+      [businessId, id],
+    );
+    return count?.date ?? ALL_TIME.from;
   }
 }

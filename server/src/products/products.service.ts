@@ -1,7 +1,7 @@
 import {
+  dayInIndia,
   groupBy,
   sum,
-  type Goods,
   type Product,
   type ProductWrite,
   type StockCount,
@@ -12,6 +12,7 @@ import { Database } from '../database/database.js';
 import type { Sql, Transaction } from '../database/sql.js';
 import { found, notDeleted, Refusal } from '../http/refusal.js';
 import { ProductsRepository } from './products.repository.js';
+import type { StockMove } from './stock-moves.js';
 
 @Injectable()
 export class ProductsService {
@@ -50,25 +51,21 @@ export class ProductsService {
   count(businessId: string, count: StockCount): Promise<Product> {
     return this.database.write(businessId, async (tx) => {
       const product = notDeleted(await this.one(tx, businessId, count.productId));
-      if (!(await this.products.noteCount(tx, businessId, count))) return product;
+      if (!(await this.products.noteCount(tx, businessId, count, dayInIndia(this.clock.now()))))
+        return product;
       const counted = { ...product, stock: count.stock };
       await this.products.save(tx, businessId, counted);
       return counted;
     });
   }
 
-  /** For a correction, pass the old lines on one side and the new on the other. */
-  async moveStock(
-    tx: Transaction,
-    businessId: string,
-    { added, taken }: Record<'added' | 'taken', Goods[]>,
-  ): Promise<void> {
-    const moves = groupBy(
-      [...added, ...taken.map((goods) => ({ ...goods, qty: -goods.qty }))],
-      (goods) => goods.productId,
-    );
-    for (const [id, goods] of moves)
-      await this.use(tx, businessId, id, sum(goods.map(({ qty }) => qty)));
+  /** A count has already allowed for all that happened before its day, however late that is entered. */
+  async moveStock(tx: Transaction, businessId: string, moves: StockMove[]): Promise<void> {
+    for (const [id, ofProduct] of groupBy(moves, (move) => move.productId)) {
+      const countedOn = await this.products.lastCountedOn(tx, businessId, id);
+      const sinceCount = ofProduct.filter((move) => move.date >= countedOn);
+      await this.use(tx, businessId, id, sum(sinceCount.map((move) => move.qty)));
+    }
   }
 
   /** Makes sure that a record may name this product, which can then no longer be deleted. */

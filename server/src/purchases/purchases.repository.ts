@@ -40,7 +40,7 @@ export class PurchasesRepository {
     const columns = 'date, party_id, mode, lines_json, total';
     await tx.run(
       `INSERT INTO purchases (business_id, id, position, ${columns}) VALUES (?) ${orUpdate(columns)}`,
-      [[businessId, id, tx.takeStamps(), date, partyId, mode, JSON.stringify(lines), total]],
+      [[businessId, id, tx.takeStamp(), date, partyId, mode, JSON.stringify(lines), total]],
     );
   }
 

@@ -10,7 +10,10 @@ import { Database } from '../database/database.js';
 import { found } from '../http/refusal.js';
 import { PartiesService } from '../parties/parties.service.js';
 import { ProductsService } from '../products/products.service.js';
+import { goodsIn, movesBetween } from '../products/stock-moves.js';
 import { PurchasesRepository } from './purchases.repository.js';
+
+const stockMovesOf = ({ date, lines }: Trade) => goodsIn(date, lines);
 
 @Injectable()
 export class PurchasesService {
@@ -35,10 +38,7 @@ export class PurchasesService {
       const before = await this.purchases.find(tx, businessId, write.id);
       if (write.partyId)
         await this.parties.use(tx, businessId, 'supplier', write.partyId, 'partyId');
-      await this.products.moveStock(tx, businessId, {
-        added: write.lines,
-        taken: before?.lines ?? [],
-      });
+      await this.products.moveStock(tx, businessId, movesBetween(before, purchase, stockMovesOf));
       await this.purchases.save(tx, businessId, purchase);
       return purchase;
     });
@@ -46,8 +46,8 @@ export class PurchasesService {
 
   remove(businessId: string, id: string): Promise<void> {
     return this.database.write(businessId, async (tx) => {
-      const { lines } = found(await this.purchases.find(tx, businessId, id));
-      await this.products.moveStock(tx, businessId, { added: [], taken: lines });
+      const purchase = found(await this.purchases.find(tx, businessId, id));
+      await this.products.moveStock(tx, businessId, movesBetween(purchase, null, stockMovesOf));
       await this.purchases.remove(tx, businessId, id);
     });
   }

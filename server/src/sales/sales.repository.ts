@@ -44,7 +44,7 @@ export class SalesRepository {
       sale.total,
       sqlTime(sale.updatedAt),
       sqlTime(sale.deletedAt),
-      tx.takeStamps(),
+      tx.takeStamp(),
     ]);
     await tx.run(`INSERT INTO sales (business_id, id, ${columns}) VALUES ? ${orUpdate(columns)}`, [
       rows,

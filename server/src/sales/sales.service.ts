@@ -17,12 +17,14 @@ import { found, notDeleted, Refusal } from '../http/refusal.js';
 import { PartiesRepository } from '../parties/parties.repository.js';
 import { ProductsRepository } from '../products/products.repository.js';
 import { ProductsService } from '../products/products.service.js';
+import { goodsOut, movesBetween } from '../products/stock-moves.js';
 import { asDeleted, latestWins, onlyRecord } from '../sync/latest-wins.js';
 import { SalesRepository } from './sales.repository.js';
 
 const customersIn = (sales: SaleWrite[]) => sales.flatMap((sale) => sale.partyId ?? []);
 const productsIn = (sales: SaleWrite[]) =>
   sales.flatMap((sale) => sale.lines.map((line) => line.productId));
+const stockMovesOf = (sale: Sale) => goodsOut(sale.date, goodsSoldIn(sale));
 const areAmong = (ids: string[], known: { id: string }[]) =>
   ids.every((id) => known.some((each) => each.id === id));
 
@@ -86,10 +88,11 @@ export class SalesService {
 
     await this.parties.restoreAsInactive(tx, businessId, customersIn(saved));
     await this.sales.save(tx, businessId, saved);
-    await this.stock.moveStock(tx, businessId, {
-      added: changes.flatMap(({ before }) => goodsSoldIn(before)),
-      taken: saved.flatMap(goodsSoldIn),
-    });
+    await this.stock.moveStock(
+      tx,
+      businessId,
+      changes.flatMap(({ before, after }) => movesBetween(before, after, stockMovesOf)),
+    );
     return results;
   }
 }

@@ -57,31 +57,38 @@ export class DeliveriesService {
       };
       const sale = saleById.get(delivery.saleId);
       if (sale)
-        return [{ ...delivery, ...sale.lines[0], status: sale.deletedAt ? 'deleted' : 'recorded' }];
+        return [{ ...delivery, ...sale.lines[0], status: sale.deletedAt ? 'skipped' : 'recorded' }];
       const isDue = stop.isCustomerActive && stop.isProductActive && deliversOn(stop, date);
       return isDue ? [{ ...delivery, status: 'due' }] : [];
     });
   }
 
-  /** Answers the sales that it made. Stops that are already recorded are passed over. */
-  record(member: Member, { date, subscriptionIds }: Delivered): Promise<Sale[]> {
+  /** Stops that are already recorded are passed over. A skipped one is stored as a deleted sale. */
+  record(member: Member, { date, subscriptionIds, skippedIds }: Delivered): Promise<Sale[]> {
     const now = this.clock.now();
     if (date > dayInIndia(now)) throw new Refusal(422, 'future_delivery', { field: 'date' });
-    const delivered = new Set(subscriptionIds);
-    const toSale = ({ saleId, customerId, productId, qty, price }: Delivery): SaleWrite => ({
+    const visited = new Set([...subscriptionIds, ...skippedIds]);
+    const toSale = ({
+      subscriptionId,
+      saleId,
+      customerId,
+      productId,
+      qty,
+      price,
+    }: Delivery): SaleWrite => ({
       id: saleId,
       partyId: customerId,
       date,
       mode: 'credit',
       lines: [{ productId, qty, price }],
       updatedAt: now.toISOString(),
-      deletedAt: null,
+      deletedAt: skippedIds.includes(subscriptionId) ? now.toISOString() : null,
     });
 
     return this.database.write(member.businessId, async (tx) => {
       const stops = await this.list(member.businessId, { date }, tx);
       const sales = stops
-        .filter((stop) => stop.status === 'due' && delivered.has(stop.subscriptionId))
+        .filter((stop) => stop.status === 'due' && visited.has(stop.subscriptionId))
         .map(toSale);
       return (await this.selling.write(tx, member, sales)).flatMap((result) => result.record ?? []);
     });

@@ -17,7 +17,13 @@ import { MilkmenService } from '../milkmen/milkmen.service.js';
 import { SalesService } from '../sales/sales.service.js';
 import { refusedResult } from './latest-wins.js';
 
-type SentWrite = { kind?: unknown; record?: unknown } | null;
+const UNKNOWN_KIND = refusedResult(new Refusal(400, 'not_a_choice', { field: 'kind' }));
+
+/** One write of a push, and the place for its answer. */
+interface Slot {
+  sent: { kind?: unknown; record?: unknown } | null;
+  result?: WriteResult;
+}
 
 @Injectable()
 export class PushService {
@@ -28,36 +34,45 @@ export class PushService {
     private readonly sales: SalesService,
   ) {}
 
-  /** Answers each write in the place where it was sent. A refused one blocks no other. */
+  /** A refused write blocks no other. */
   async push(member: Member, writes: unknown[]): Promise<PushAnswer> {
-    const answers = new Map<number, WriteResult | undefined>();
+    const slots = writes.map((sent) => ({ sent }) as Slot);
+    // Checking is slow, so it is done before the business's clock is locked.
+    const milkmen = wellFormed(slots, 'milkman', milkmanSchema);
+    const entries = wellFormed(slots, 'collection', collectionSchema);
+    const sales = wellFormed(slots, 'sale', saleSchema);
 
-    // Checking is slow, so it is done now, and only the returned step holds the business's clock.
-    function prepare<Schema extends AnyObjectSchema>(kind: WriteKind, schema: Schema) {
-      const valid = new Map<number, InferType<Schema>>();
-      for (const [place, write] of (writes as SentWrite[]).entries()) {
-        try {
-          if (write?.kind === kind) valid.set(place, validated(schema, write.record));
-        } catch (error) {
-          answers.set(place, refusedResult(error));
-        }
-      }
-      return async (apply: (records: InferType<Schema>[]) => Promise<WriteResult[]>) => {
-        const results = valid.size > 0 ? await apply([...valid.values()]) : [];
-        [...valid.keys()].forEach((place, index) => answers.set(place, results[index]));
-      };
-    }
-
-    const withMilkmen = prepare('milkman', milkmanSchema);
-    const withEntries = prepare('collection', collectionSchema);
-    const withSales = prepare('sale', saleSchema);
     await this.database.write(member.businessId, async (tx) => {
-      await withMilkmen((records) => this.milkmen.write(tx, member, records));
-      await withEntries((records) => this.collections.write(tx, member, records));
-      await withSales((records) => this.sales.write(tx, member, records));
+      await answer(milkmen, (records) => this.milkmen.write(tx, member, records));
+      await answer(entries, (records) => this.collections.write(tx, member, records));
+      await answer(sales, (records) => this.sales.write(tx, member, records));
     });
-
-    const unknownKind = refusedResult(new Refusal(400, 'not_a_choice', { field: 'kind' }));
-    return { results: writes.map((_, place) => answers.get(place) ?? unknownKind) };
+    return { results: slots.map((slot) => slot.result ?? UNKNOWN_KIND) };
   }
+}
+
+/** The valid records of one kind. The others are given their refusal. */
+function wellFormed<Schema extends AnyObjectSchema>(
+  slots: Slot[],
+  kind: WriteKind,
+  schema: Schema,
+) {
+  const records = new Map<Slot, InferType<Schema>>();
+  for (const slot of slots) {
+    try {
+      if (slot.sent?.kind === kind) records.set(slot, validated(schema, slot.sent.record));
+    } catch (error) {
+      slot.result = refusedResult(error);
+    }
+  }
+  return records;
+}
+
+async function answer<Write>(
+  records: Map<Slot, Write>,
+  write: (records: Write[]) => Promise<WriteResult[]>,
+): Promise<void> {
+  if (records.size === 0) return;
+  const results = await write([...records.values()]);
+  [...records.keys()].forEach((slot, index) => (slot.result = results[index]));
 }
