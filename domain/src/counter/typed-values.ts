@@ -1,6 +1,6 @@
 import type { ChartRates } from '../charts/chart.js';
 import { lookUpRate, type RateLookup } from '../charts/rate-lookup.js';
-import type { Collection } from '../collections/collection.js';
+import { isPricedAlike, type Collection } from '../collections/collection.js';
 import { clrFrom, snfFrom, type ClrConstants } from '../milk/clr.js';
 import {
   CLR_RANGE,
@@ -92,9 +92,7 @@ function readingsOf(typing: Typing, { constants, original }: PricingContext): Re
 function keptRate(readings: Readings, context: PricingContext): RateLookup | null {
   const { original } = context;
   if (!original || original.rateOverridden) return null;
-  const now = { ...context, ...readings };
-  const pricedBy = ['fat', 'snf', 'clr', 'milkType', 'date', 'shift'] as const;
-  return pricedBy.every((name) => original[name] === now[name])
+  return isPricedAlike(original, { ...context, ...readings })
     ? { rate: original.rate, cell: null }
     : null;
 }

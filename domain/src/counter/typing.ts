@@ -1,5 +1,5 @@
 import type { TypedReading } from '../collections/collection.js';
-import { FAT_RANGE } from '../milk/readings.js';
+import { FAT_RANGE, SNF_RANGE } from '../milk/readings.js';
 import { isWithin } from '../numbers/decimal.js';
 
 export type EntryField = 'code' | 'litres' | 'fat' | TypedReading | 'rate';
@@ -93,6 +93,13 @@ export function slipIn({ keys, typedReading }: Typing): TypingSlip | null {
   if (/^\d$/.test(keys.snf)) return 'digit_short';
   // 4 1 1 0 is both "4, 11.0" and "4.1, 10".
   return /^[2-9]1$/.test(keys.fat) && keys.snf === '10' ? 'two_meanings' : null;
+}
+
+/** Whether a rate typed straight after SNF could be the tail of longer readings: 406 850. */
+export function rateMayBeOverrun(typing: Typing): boolean {
+  const { snf, rate } = typing.keys;
+  const longerSnf = shownText(withKeys(typing, { snf: snf.slice(1) + rate }), 'snf');
+  return /^\d{1,3}$/.test(rate) && isWithin(Number(longerSnf), SNF_RANGE);
 }
 
 /** Turns a hardware keyboard's edit of a field's text into key presses. */

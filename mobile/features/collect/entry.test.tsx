@@ -85,6 +85,7 @@ test('Next on an empty field does nothing', async () => {
 
 test.each([
   ['408 55', /digit too many/],
+  ['428 85>', /digit too many/],
   ['4 87>', /digit short/],
 ])('typing %s asks for the readings again', async (typed, message) => {
   await counter();
@@ -179,6 +180,13 @@ describe('the rate', () => {
     await tap(/Tap to use the chart's ₹38.00/);
 
     expect(shown('₹380.00')).toBeOnTheScreen();
+  });
+
+  test('that may be the tail of two-decimal readings is read back first', async () => {
+    await counter();
+    await keys('7> 10> 406 850>');
+
+    expect(shown('You typed FAT 4.0, SNF 6.8 and a rate of ₹50.00.')).toBeOnTheScreen();
   });
 
   test('that is unusual asks once', async () => {

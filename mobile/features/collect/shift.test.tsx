@@ -38,6 +38,16 @@ test('a shift chosen by hand shows a banner', async () => {
   expect(shown('Not the current shift: 5 Jan · Morning')).toBeOnTheScreen();
 });
 
+test('a shift chosen by hand does not end at noon while it is in use', async () => {
+  jest.setSystemTime(new Date('2027-01-07T11:58:00+05:30'));
+  await counter({}, '7 Jan · Morning');
+  await pickDay('Date', '2027-01-05');
+  await tap('Done');
+  await beAway(300);
+
+  expect(labelled('5 Jan · Morning')).toBeOnTheScreen();
+});
+
 test('a future date is refused', async () => {
   await counter({}, '7 Jan · Morning');
   await pickDay('Date', '2027-01-08');

@@ -13,6 +13,17 @@ interface KeptDraft {
 
 const CLOCK_CHECK_MS = 5000;
 
+const IDLE_MS = 30 * 60_000;
+
+/** A chosen shift ends when the clock's shift has changed and the counter has stood idle. */
+function choiceHolds(usedAt: Date | null, now: Date): boolean {
+  if (!usedAt) return false;
+  return (
+    shiftKey(shiftAt(usedAt)) === shiftKey(shiftAt(now)) ||
+    Math.abs(now.getTime() - usedAt.getTime()) < IDLE_MS
+  );
+}
+
 const unlessSame = (next: DatedShift) => (now: DatedShift) =>
   shiftKey(next) === shiftKey(now) ? now : next;
 
@@ -27,13 +38,14 @@ export function useCounterShift() {
   const [firstDraft, setFirstDraft] = useState<Draft | null>(null);
   // Refs, so that a key press redraws the form alone.
   const draft = useRef(EMPTY_DRAFT);
-  /** A shift chosen by hand lasts until the clock's own shift changes. */
-  const chosenDuring = useRef<string | null>(null);
+  /** When a shift that was chosen by hand was last used. */
+  const choiceUsedAt = useRef<Date | null>(null);
 
   function followClock() {
     const now = shiftAt(clock.now());
     setByClock(unlessSame(now));
-    if (isHalfTyped(draft.current) || chosenDuring.current === shiftKey(now)) return;
+    if (isHalfTyped(draft.current) || choiceHolds(choiceUsedAt.current, clock.now())) return;
+    choiceUsedAt.current = null;
     setWhen(unlessSame(now));
     setNeedsDate(clock.isInDoubt());
   }
@@ -72,13 +84,16 @@ export function useCounterShift() {
     needsDate,
     firstDraft,
     choose: (chosen: DatedShift) => {
-      chosenDuring.current = shiftKey(shiftAt(clock.now()));
+      const followsClock =
+        shiftKey(chosen) === shiftKey(shiftAt(clock.now())) && !clock.isInDoubt();
+      choiceUsedAt.current = followsClock ? null : clock.now();
       setWhen(chosen);
       setNeedsDate(false);
       keep({ when: chosen, draft: draft.current });
     },
     onDraft: (next: Draft) => {
       keep({ when, draft: next });
+      choiceUsedAt.current &&= clock.now();
       if (isHalfTyped(next)) return;
       setFirstDraft(EMPTY_DRAFT);
       followClock();

@@ -3,7 +3,6 @@ import {
   finishesItself,
   focusField,
   nextMilkType,
-  slipIn,
   withKeys,
   withTypedReading,
   type Milkman,
@@ -14,13 +13,14 @@ import type { Counter } from './use-counter';
 
 /** After any key: follows a change of milkman, and moves to Rate when the chart has none. */
 export function withTyping(draft: Draft, typing: Typing, counter: Counter): Draft {
-  const typed = { ...draft, typing, showsProblem: false };
+  const ranIntoRate = draft.ranIntoRate && typing.field === 'rate';
+  const typed = { ...draft, typing, ranIntoRate, showsProblem: false };
   if (typing.keys.code !== draft.typing.keys.code) return forMilkman(typed, null, counter);
 
   const snfJustFinished =
     typing.keys.snf !== draft.typing.keys.snf && finishesItself(typing.keys.snf);
   const needsRate = snfJustFinished && viewOf(typed, counter).missing[0] === 'rate';
-  return needsRate ? { ...typed, typing: focusField(typing, 'rate') } : typed;
+  return needsRate ? { ...typed, typing: focusField(typing, 'rate'), ranIntoRate: true } : typed;
 }
 
 export function withMilkman(draft: Draft, { id, code }: Milkman, counter: Counter): Draft {
@@ -53,10 +53,11 @@ export function withUsualReading(draft: Draft, counter: Counter): Draft {
 /** The large key, while the entry is not yet complete. */
 export function afterNext(draft: Draft, counter: Counter): Draft {
   const { typing } = draft;
-  const slip = slipIn(typing);
-  if (slip) return { ...draft, typing: askReadingsAgain(typing, slip) };
-
-  const { missing } = viewOf(draft, counter);
-  if (missing.includes(typing.field)) return { ...draft, showsProblem: true };
+  const { missing, slip } = viewOf(draft, counter);
+  if (slip) {
+    const kept = draft.ranIntoRate ? withKeys(typing, { rate: '' }) : typing;
+    return { ...draft, typing: askReadingsAgain(kept, slip), ranIntoRate: false };
+  }
+  if (missing.includes(typing.field)) return { ...draft, showsProblem: true, ranIntoRate: false };
   return { ...draft, typing: focusField(typing, missing[0] ?? typing.field) };
 }

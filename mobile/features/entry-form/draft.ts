@@ -1,5 +1,6 @@
 import {
   emptyTyping,
+  rateMayBeOverrun,
   slipIn,
   typedValues,
   typingOf,
@@ -18,6 +19,8 @@ export interface Draft {
   pickedId: string | null;
   chosenType: { milkType: MilkType; forMilkmanId: string | null } | null;
   allowsDuplicate: boolean;
+  /** The cursor went to Rate by itself, so its digits may have been meant for SNF. */
+  ranIntoRate: boolean;
   /** Next was pressed on a value that is out of range. */
   showsProblem: boolean;
 }
@@ -27,6 +30,7 @@ export const EMPTY_DRAFT: Draft = {
   pickedId: null,
   chosenType: null,
   allowsDuplicate: false,
+  ranIntoRate: false,
   showsProblem: false,
 };
 
@@ -63,12 +67,15 @@ export function viewOf(draft: Draft, counter: Counter) {
     original,
   });
 
+  const slip = draft.ranIntoRate && /^\d$/.test(typing.keys.rate) ? 'digit_over' : slipIn(typing);
+  const hasDoubtfulRate = draft.ranIntoRate && rateMayBeOverrun(typing);
+
   const mayDeliver = Boolean(milkman && (milkman.active || milkman.id === original?.milkmanId));
   const needs: [EntryField, unknown][] = [
     ['code', mayDeliver],
     ['litres', values.litres],
     ['fat', typing.keys.fat && !values.problems.fat],
-    [typing.typedReading, values.readings && !slipIn(typing)],
+    [typing.typedReading, values.readings && !slip],
     ['rate', values.rate],
   ];
   const missing = needs.filter(([, isMet]) => !isMet).map(([field]) => field);
@@ -79,7 +86,18 @@ export function viewOf(draft: Draft, counter: Counter) {
   const wasAlreadyTwin = twins.some((entry) => entry.id === original?.id);
   const duplicate = draft.allowsDuplicate || wasAlreadyTwin ? undefined : twins[0];
 
-  return { ...values, milkman, mayDeliver, last, milkType, chart, missing, duplicate };
+  return {
+    ...values,
+    milkman,
+    mayDeliver,
+    last,
+    milkType,
+    chart,
+    missing,
+    duplicate,
+    slip,
+    hasDoubtfulRate,
+  };
 }
 
 export type DraftView = ReturnType<typeof viewOf>;

@@ -11,6 +11,7 @@ import { useChoose } from '@/components/dialogs/use-choose';
 import { useConfirm } from '@/components/dialogs/use-confirm';
 import { litresText } from '@/i18n/wording';
 import { useServices } from '@/store/hooks';
+import { cellText } from '../rate-charts/chart-wording';
 import type { Draft, DraftView } from './draft';
 import type { Counter } from './use-counter';
 
@@ -57,7 +58,10 @@ export function useEntryChecks(
     return original && actionBetween(original, entry) ? { ...entry, corrected: true } : entry;
   }
 
-  function doubtsAbout({ qtyL, rate, rateOverridden }: Collection, { last }: DraftView): string[] {
+  function doubtsAbout(
+    { qtyL, fat, snf, rate, rateOverridden }: Collection,
+    { last, hasDoubtfulRate }: DraftView,
+  ): string[] {
     const doubts = [];
     if (last && qtyL !== original?.qtyL && qtyL > amountFor(last.qtyL, UNUSUAL_GROWTH)) {
       doubts.push(
@@ -66,6 +70,14 @@ export function useEntryChecks(
     }
     if (rateOverridden && rate !== original?.rate && !isWithin(rate, USUAL_RATE_RANGE)) {
       doubts.push(t('collect.unusualRate', { rate: formatRupees(rate) }));
+    }
+    if (hasDoubtfulRate) {
+      doubts.push(
+        t('collect.readBack', {
+          cell: cellText(t, { fat, col: snf }, 'fat_snf'),
+          rate: formatRupees(rate),
+        }),
+      );
     }
     return doubts;
   }

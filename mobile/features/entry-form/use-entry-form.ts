@@ -1,4 +1,5 @@
 import {
+  actionBetween,
   editText,
   focusField,
   pressBackspace,
@@ -34,6 +35,9 @@ export interface EntryFormOptions {
   onSaved: (entry: Collection) => void;
 }
 
+const isUnchanged = (before: Collection, after: Collection) =>
+  !actionBetween(before, after) && before.rateOverridden === after.rateOverridden;
+
 export function useEntryForm({ counter, initial, onDraft, onSaved }: EntryFormOptions) {
   const { t } = useTranslation();
   const { sync } = useServices();
@@ -67,6 +71,9 @@ export function useEntryForm({ counter, initial, onDraft, onSaved }: EntryFormOp
     const view = viewOf(typed, counter);
     const entry = toEntry(typed, view);
     if (!entry) return change(afterNext(typed, counter));
+
+    // Writing an unchanged entry would overrule what another phone has done to it meanwhile.
+    if (counter.original && isUnchanged(counter.original, entry)) return onSaved(entry);
 
     const ask = questionsFor(entry, view);
     isWaiting.current = true;

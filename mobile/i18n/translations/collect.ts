@@ -36,6 +36,7 @@ export const collect = {
     '{{litres}} पिछले {{last}} के तीन गुने से ज़्यादा है।',
   ],
   unusualRate: ['{{rate}} a litre is an unusual rate.', '{{rate}} प्रति लीटर आम रेट नहीं है।'],
+  readBack: ['You typed {{cell}} and a rate of {{rate}}.', 'आपने {{cell}} और रेट {{rate}} लिखा है।'],
   saveAnyway: ['Yes, save', 'हां, सेव करें'],
   notSaved: [
     'Not saved. Free some space on this device, then press Save again.',
@@ -75,6 +76,14 @@ export const register = {
   deleteMessage: [
     '{{name}} will not be paid {{amount}} for this milk.',
     '{{name}} को इस दूध के {{amount}} नहीं मिलेंगे।',
+  ],
+  changedMeanwhile: [
+    'This entry has just changed, and the form shows its new values.',
+    'यह एंट्री अभी बदली है। फॉर्म में अब नए अंक हैं।',
+  ],
+  isDeleted: [
+    'This entry is deleted. Saving brings it back.',
+    'यह एंट्री हटाई जा चुकी है। सेव करने पर वापस आ जाएगी।',
   ],
   history: ['History', 'इतिहास'],
   actions: {
