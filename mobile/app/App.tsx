@@ -13,7 +13,8 @@ import { UnlockScreen } from '@/features/app-lock/UnlockScreen';
 import { useLocked } from '@/features/app-lock/use-locked';
 import { Routes } from '@/routes/Routes';
 import type { Services } from '@/services/services';
-import { ServicesContext, useSetting } from '@/store/hooks';
+import { identityOf } from '@/services/session';
+import { ServicesContext, useAppSelector, useSetting } from '@/store/hooks';
 import type { AppStore } from '@/store/store';
 
 export function App({ services, store }: { services: Services; store: AppStore }) {
@@ -39,6 +40,8 @@ function Shell() {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
   const lock = useLocked();
+  // No screen or sheet outlives the user, business and role that it was opened for.
+  const identity = useAppSelector((state) => identityOf(state.account));
 
   useEffect(() => {
     if (language && language !== i18n.language) void i18n.changeLanguage(language);
@@ -51,7 +54,9 @@ function Shell() {
         <View className="flex-1 bg-surface">
           {/* Hidden, not removed, so that half-typed work is still there after the lock. */}
           <View style={{ flex: 1, display: lock.isLocked ? 'none' : 'flex' }}>
-            <SheetHost isHidden={lock.isLocked}>{lock.wasEverOpen && <Routes />}</SheetHost>
+            <SheetHost key={identity} isHidden={lock.isLocked}>
+              {lock.wasEverOpen && <Routes />}
+            </SheetHost>
             <ToastHost />
           </View>
           {lock.isLocked && <UnlockScreen {...lock} />}

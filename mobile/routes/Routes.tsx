@@ -33,7 +33,7 @@ export function Routes() {
   if (!language) return <LanguageScreen />;
   if (!account) return <SignInScreen language={language} />;
   if (!isMember(account)) return <JoinOrCreateScreen account={account} />;
-  return <MemberRoutes key={`${account.business.id} ${account.role}`} member={account} />;
+  return <MemberRoutes member={account} />;
 }
 
 function MemberRoutes({ member }: { member: MemberAccount }) {

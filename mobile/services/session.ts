@@ -18,7 +18,7 @@ import { ownerOf, type Topic } from './sync/link';
 import { Sync, type SyncEvent } from './sync/sync';
 import { restartCopy } from './sync/synced-copy';
 
-const identityOf = (account: Account | null) =>
+export const identityOf = (account: Account | null) =>
   [account?.userId, account?.business?.id, account?.role].join();
 
 /** Refusals that mean the owner has removed this user or changed their role. */
@@ -71,6 +71,14 @@ export class Session {
     this.sync = null;
     await this.api.signOut();
     await this.become(null);
+  }
+
+  /** This user's unsent writes, for whichever business they were made. */
+  async countUnsent(): Promise<number> {
+    const rows = await this.database.read('SELECT id FROM outbox WHERE owner LIKE ?', [
+      `${this.account?.userId} %`,
+    ]);
+    return rows.length;
   }
 
   private become(account: Account | null): Promise<void> {

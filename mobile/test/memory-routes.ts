@@ -63,7 +63,8 @@ export function coreRoutes(api) {
     'PUT /business/plan': changeBusiness,
     'PUT /business/clr': changeBusiness,
 
-    'POST /sync': ({ body }) => ({ results: body.writes.map(write) }),
+    'POST /sync': ({ account, body }) =>
+      account.business ? { results: body.writes.map(write) } : refusal(403, 'no_business'),
     'GET /sync': ({ account, params: { since = 0, from = '' } }) => {
       if (!account.business) return refusal(403, 'no_business');
       const changed = (table) => [

@@ -18,7 +18,7 @@ export function MilkmanFormScreen({ route }: ScreenProps<'MilkmanForm'>) {
     <AddOrEdit
       id={id}
       query={oneOf(useMilkmenQuery(), id)}
-      form={(milkman) => <MilkmanForm milkman={milkman} />}
+      form={(milkman) => <MilkmanForm key={milkman?.updatedAt} milkman={milkman} />}
     />
   );
 }
@@ -31,8 +31,9 @@ function MilkmanForm({ milkman }: { milkman?: Milkman }) {
   const form = useCheckedForm(milkmanDetailsSchema, milkman ?? {});
   const code = milkman?.code ?? null;
 
-  const save = (details: MilkmanDetails) =>
-    sync().save('milkman', { ...details, id, code, deletedAt: null });
+  async function save(details: MilkmanDetails) {
+    if (form.isDirty) await sync().save('milkman', { ...details, id, code, deletedAt: null });
+  }
 
   return (
     <FormScreen

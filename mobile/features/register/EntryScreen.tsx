@@ -10,6 +10,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { Body } from '@/components/layout/Body';
 import { Facts } from '@/components/layout/Facts';
 import { LoadedScreen, Screen } from '@/components/layout/Screen';
+import { Toolbar } from '@/components/layout/Toolbar';
 import { useGo } from '@/components/navigation/use-go';
 import { useLeaveGuard } from '@/components/navigation/use-leave-guard';
 import type { ScreenProps } from '@/constants/screens';
@@ -28,7 +29,7 @@ export function EntryScreen({ route }: ScreenProps<'Entry'>) {
   return (
     <LoadedScreen title={t('register.entry')} query={useEntryQuery(route.params.id)}>
       {(entry) =>
-        entry.finalBillNumber ? <LockedEntry entry={entry} /> : <Correction entry={entry} />
+        entry.finalBillNumber ? <LockedEntry entry={entry} /> : <OpenEntry entry={entry} />
       }
     </LoadedScreen>
   );
@@ -73,7 +74,19 @@ function LockedEntry({ entry }: { entry: Collection }) {
   );
 }
 
-function Correction({ entry }: { entry: Collection }) {
+/** When another phone changes the entry, the form starts again, or it would write the old values back. */
+function OpenEntry({ entry }: { entry: Collection }) {
+  const [versionOpened] = useState(entry.updatedAt);
+  return (
+    <Correction
+      key={entry.updatedAt}
+      entry={entry}
+      hasChanged={entry.updatedAt !== versionOpened}
+    />
+  );
+}
+
+function Correction({ entry, hasChanged }: { entry: Collection; hasChanged: boolean }) {
   const { t } = useTranslation();
   const { sync, session } = useServices();
   const go = useGo();
@@ -108,7 +121,12 @@ function Correction({ entry }: { entry: Collection }) {
         initial={initial}
         onSaved={leave}
         onDraft={(draft) => setIsRetyped(differs(draft, initial))}
-      />
+      >
+        <Toolbar>
+          {hasChanged && <Notice text={t('register.changedMeanwhile')} />}
+          {entry.deletedAt ? <Notice text={t('register.isDeleted')} /> : null}
+        </Toolbar>
+      </EntryForm>
     );
   }
 

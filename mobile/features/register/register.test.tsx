@@ -59,6 +59,21 @@ test('correcting litres offline keeps the rate, and is sent later', async () => 
   ]);
 });
 
+test('saving an unchanged entry writes nothing', async () => {
+  const { api } = await register([entry], 'Ramesh', 'Save');
+
+  expect(api.sentTo('POST /sync')).toEqual([]);
+});
+
+test('an open correction takes up another phone’s change', async () => {
+  const phone = await register([entry], 'Ramesh');
+  phone.api.store('collections', { ...entry, fat: 4.2, updatedAt: '2027-01-07T01:30:00.000Z' });
+  await setNetwork(phone, 'up');
+  await keys('12>');
+
+  expect(phone.api.all('collections')).toMatchObject([{ qtyL: 12, fat: 4.2 }]);
+});
+
 test('leaving a half-made correction asks first', async () => {
   await register([entry], 'Ramesh', '9', 'Back');
 

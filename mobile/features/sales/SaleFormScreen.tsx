@@ -23,7 +23,7 @@ export function SaleFormScreen({ route }: ScreenProps<'SaleForm'>) {
     <AddOrEdit
       id={id}
       query={useSaleQuery(id ?? skipToken)}
-      form={(sale) => <SaleForm sale={sale} />}
+      form={(sale) => <SaleForm key={sale?.updatedAt} sale={sale} />}
     />
   );
 }
@@ -47,8 +47,11 @@ function SaleForm({ sale }: { sale?: Sale }) {
       : undefined;
   }
 
-  const save = (trade: TradeWrite) =>
-    sync().save('sale', { ...trade, total: totalOfLines(trade.lines), deletedAt: null });
+  async function save(trade: TradeWrite) {
+    // Writing an unchanged sale would overrule what another phone has done to it meanwhile.
+    if (sale && !sale.deletedAt && !form.isDirty) return;
+    await sync().save('sale', { ...trade, total: totalOfLines(trade.lines), deletedAt: null });
+  }
 
   return (
     <FormScreen

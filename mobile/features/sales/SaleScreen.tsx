@@ -1,4 +1,4 @@
-import type { Sale } from '@dohani/domain';
+import { formatRupees, totalOfLines, type Sale } from '@dohani/domain';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/buttons/Button';
 import { RoundButton } from '@/components/buttons/RoundButton';
@@ -11,6 +11,7 @@ import { useGo } from '@/components/navigation/use-go';
 import type { ScreenProps } from '@/constants/screens';
 import { useServices } from '@/store/hooks';
 import { useDocuments } from '../printing/use-documents';
+import { useProducts } from '../products/queries';
 import { useSaleQuery } from './queries';
 import { useInvoice } from './use-invoice';
 
@@ -30,12 +31,11 @@ function Invoice({ sale }: { sale: Sale }) {
   const confirmDelete = useConfirmDelete();
   const documents = useDocuments();
   const invoice = useInvoice(sale);
-  const lines = invoice.tables
-    .flatMap(({ rows }) => rows)
-    .map(([name, quantity, price, amount]) => ({
-      label: `${name}, ${quantity} × ${price}`,
-      value: amount,
-    }));
+  const { goodsText } = useProducts();
+  const lines = sale.lines.map((line) => ({
+    label: `${goodsText([line])} × ${formatRupees(line.price)}`,
+    value: formatRupees(totalOfLines([line])),
+  }));
 
   async function remove() {
     if (!(await confirmDelete(t('sales.deleteMessage')))) return;

@@ -18,6 +18,9 @@ export function JoinOrCreateScreen({ account }: { account: Account }) {
   const form = useCheckedForm(newBusinessSchema, { name: '', phone: '', state: '' });
   const [invitations, setInvitations] = useState<Invitation[]>([]);
 
+  const [unsent, setUnsent] = useState(0);
+  useEffect(() => void session.countUnsent().then(setUnsent), [session]);
+
   const loadInvitations = useCallback(
     () =>
       session.api
@@ -44,6 +47,7 @@ export function JoinOrCreateScreen({ account }: { account: Account }) {
       title={t(invitations.length > 0 ? 'common.appName' : 'signIn.createTitle')}
       pictureSize={72}
     >
+      {unsent > 0 && <Notice text={t('signIn.stranded', { total: unsent })} />}
       {invitations.map(({ id, businessName: business, role }) => (
         <View key={id} className="mb-4 gap-2">
           <Notice

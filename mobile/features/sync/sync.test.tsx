@@ -190,6 +190,24 @@ test('a removed user loses the business’s screens', async () => {
   expect(shown('Create your business')).toBeOnTheScreen();
 });
 
+test('a removed user is told of the entries that are still on the phone', async () => {
+  const phone = await offlineCounter();
+  await keys('1> 10> 40 85>');
+  Object.assign(phone.api.accounts.get(EMAIL), { role: null, business: null });
+  await setNetwork(phone, 'up');
+
+  expect(shown(/^Not sent: 1\./)).toBeOnTheScreen();
+});
+
+test('an open sheet does not outlive a forced sign-out', async () => {
+  const phone = await offlineCounter();
+  await tap('Find milkman');
+  phone.api.tokens.clear();
+  await setNetwork(phone, 'up');
+
+  expect(['Farmer 1', 'Send code'].filter(shown)).toEqual(['Send code']);
+});
+
 test('a change of role starts the pull again', async () => {
   const { api } = await offlineCounter({}, 'up');
   api.accounts.get(EMAIL).role = 'collector';

@@ -26,6 +26,10 @@ export const signIn = {
     'Joining a dairy? Ask its owner to invite {{email}}.',
     'किसी डेयरी से जुड़ना है? उसके मालिक से {{email}} को न्योता भेजने को कहें।',
   ],
+  stranded: [
+    'Not sent: {{total}}. They are safe on this phone. To send them, ask the owner to invite you again.',
+    '{{total}} बदलाव भेजना बाकी है। वे इस फोन में सुरक्षित हैं। भेजने के लिए मालिक से दोबारा न्योता मांगें।',
+  ],
   checkInvitations: ['Check for invitations', 'न्योते देखें'],
 } as const;
 

@@ -32,6 +32,19 @@ export async function selectUnsent(
   return rows.map((row) => JSON.parse(row.item) as Unsent);
 }
 
+/** Pending writes, milkmen first. An entry waits while the server lacks its milkman. */
+export function selectSendable(sql: Sql, owner: string, limit: number): Promise<Unsent[]> {
+  const newMilkmen =
+    "SELECT id FROM outbox WHERE owner = ? AND kind = 'milkman' AND server_record IS NULL";
+  return selectUnsent(
+    sql,
+    owner,
+    `AND problem IS NULL AND ifnull(record ->> 'milkmanId', '') NOT IN (${newMilkmen})
+     ORDER BY kind <> 'milkman', rowid LIMIT ?`,
+    [owner, limit],
+  );
+}
+
 /** Stores a record and queues it. It must run inside a transaction, so that both or neither last. */
 export async function enqueue(
   sql: Sql,

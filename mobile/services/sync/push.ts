@@ -11,7 +11,7 @@ import { ProblemError } from '../problem-error';
 import { storeFromServer } from './from-server';
 import { SYNC_TIMEOUT_MS, type Link } from './link';
 import { noteIfLost } from './lost-edits';
-import { dequeue, enqueue, selectUnsent, setProblem, type Unsent } from './outbox';
+import { dequeue, enqueue, selectSendable, setProblem, type Unsent } from './outbox';
 
 /** Far below the server's limit, so that a weak network can carry a batch in time. */
 const BATCH_CHARACTERS = 250_000;
@@ -39,19 +39,9 @@ export async function pushAll(link: Link, { cautious }: { cautious: boolean }): 
   }
 }
 
-/** Writes of one kind, milkmen first. An entry waits while the server lacks its milkman. */
+/** Writes of one kind. */
 async function nextBatch({ database, owner }: Link, size: number): Promise<Unsent[]> {
-  const pending = await selectUnsent(
-    database.read,
-    owner,
-    `AND rowid IN (
-       SELECT rowid FROM outbox WHERE owner = ? AND problem IS NULL
-         AND ifnull(record ->> 'milkmanId', '') NOT IN
-           (SELECT id FROM outbox WHERE owner = ? AND kind = 'milkman' AND server_record IS NULL)
-       ORDER BY kind <> 'milkman', rowid LIMIT ?)
-     ORDER BY kind <> 'milkman', rowid`,
-    [owner, owner, size],
-  );
+  const pending = await selectSendable(database.read, owner, size);
 
   const batch: Unsent[] = [];
   let characters = 0;
