@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { aMilkman } from '@/test/builders';
 import {
   beAway,
@@ -47,6 +49,15 @@ test('an open sheet is hidden by the lock', async () => {
   await beAway(60);
 
   expect(shown('Ramesh')).toBeNull();
+});
+
+test("Android's Back does not reach the screens behind the lock", async () => {
+  await phoneWithPin();
+  await beAway(60);
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  await keys('2580');
+
+  expect(shown('App lock is on')).toBeOnTheScreen();
 });
 
 test('a half-typed entry survives the lock', async () => {
