@@ -1,11 +1,12 @@
 import { dayOf, type Day } from '@dohani/domain';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import moment from 'moment';
-import { use, useState } from 'react';
+import { use, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { fullDayText } from '@/i18n/wording';
 import { useToday } from '@/store/hooks';
+import { useStableHandler } from '../keypad/use-stable-handler';
 import { SchemeContext } from '../theme';
 import { Labelled, PillButton, type FieldProps } from './Labelled';
 
@@ -15,6 +16,18 @@ export function DayField({ value, onChange, ...labelled }: FieldProps<Day>) {
   const [isOpen, setIsOpen] = useState(false);
   const today = useToday();
   const day = value ?? today;
+
+  // Given a new handler, Android's open calendar jumps back to the day that it opened on.
+  const close = useCallback(() => setIsOpen(false), []);
+  const change = useStableHandler(onChange);
+  const pick = useCallback(
+    (_event: unknown, picked: Date) => {
+      close();
+      change(dayOf(picked));
+    },
+    [change, close],
+  );
+
   return (
     <Labelled {...labelled}>
       <PillButton
@@ -28,11 +41,8 @@ export function DayField({ value, onChange, ...labelled }: FieldProps<Day>) {
           value={moment(day).toDate()}
           display={Platform.OS === 'ios' ? 'inline' : 'default'}
           themeVariant={use(SchemeContext)}
-          onDismiss={() => setIsOpen(false)}
-          onValueChange={(_, picked) => {
-            setIsOpen(false);
-            onChange(dayOf(picked));
-          }}
+          onDismiss={close}
+          onValueChange={pick}
         />
       )}
     </Labelled>
