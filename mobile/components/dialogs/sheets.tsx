@@ -1,6 +1,6 @@
 import { createContext, use, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,6 +28,14 @@ interface Sheet {
   dismiss: () => void;
 }
 
+/** iOS is still removing a modal that reports itself hidden, and drops a picker or share sheet opened then. */
+const IOS_DISMISSAL_MS = 100;
+
+function onceRemoved(next: () => void) {
+  if (Platform.OS === 'ios') setTimeout(next, IOS_DISMISSAL_MS);
+  else next();
+}
+
 /** One modal serves every sheet, because iOS cannot present one while another is leaving. */
 export function SheetHost({ isHidden, children }: { isHidden: boolean; children: ReactNode }) {
   const [sheet, setSheet] = useState<Sheet | null>(null);
@@ -39,7 +47,7 @@ export function SheetHost({ isHidden, children }: { isHidden: boolean; children:
     (): OpenSheet => (title, draw) =>
       new Promise((resolve) => {
         const close: Parameters<typeof draw>[0] = (answer) => {
-          afterLeaving.current ??= () => resolve(answer);
+          afterLeaving.current ??= () => onceRemoved(() => resolve(answer));
           setIsOpen(false);
         };
         Keyboard.dismiss();
