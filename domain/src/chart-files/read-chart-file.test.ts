@@ -211,6 +211,9 @@ describe.each([
   ],
   ['a grid above a list', `Cow\n${CLEAN}Buffalo\nFAT,SNF,Rate\n5.5,9,55`],
   ['a list above a grid', `Cow\n${LIST}Buffalo\nFAT/SNF,9,9.1\n5.5,55,`],
+  ['initials beside a grid', ',FAT,8.5,9\nC,4,38,39\nB,5.5,,55'],
+  ['a column of chart names', 'Chart,FAT,SNF,Rate\nCow chart,4,8.5,38\nBuffalo chart,5.5,9,55'],
+  ['a title after a merged type', 'Type,FAT,SNF,Rate\nCow,4,8.5,38\nBuffalo milk\n,5.5,9,55'],
 ])('two milk types with %s', (_, text) => {
   test('are not merged', () => {
     expect(read(text)).toEqual({ kind: 'which_milk', choices: ['cow', 'buffalo'] });
@@ -300,6 +303,19 @@ test.each([
     'FAT;Rate\n3,9;37,35\n4,0;3B,25',
     'file_bad_rate',
     { text: '3B,25' },
+  ],
+  ['a list on its side', 'FAT,3.9,4.0\nSNF,8.5,8.5\nRate,37,38', 'file_no_headings', { line: 1 }],
+  [
+    'whole rupees without a head',
+    'FAT,26,27\n3.9,37,38\n\n,39,40\n4.1,41,42',
+    'file_missing_step',
+    { line: 4 },
+  ],
+  [
+    'a column head in words',
+    'FAT,8.4,8.5,Higher SNF\n4,37,38,39',
+    'file_bad_step',
+    { text: 'Higher SNF' },
   ],
 ])('%s is refused with its place', (_, text, code, details) => {
   expect(read(text).problem).toMatchObject({ code, details });

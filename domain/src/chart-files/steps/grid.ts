@@ -22,14 +22,15 @@ interface Grid {
 export function readGrid(rows: SortedRow[]): FoundRate[] | null {
   const layout = findLayout(rows);
   if (!layout) return null;
-  const isHeader = headerTest(layout);
+  const isHeader = headerTest(layout, rows);
 
   const rates: FoundRate[] = [];
   let grids: Grid[] = [];
   rows.forEach((row, index) => {
     if (row.line < layout.top.line || isRemark(row)) return;
     const above = rows[index - 1];
-    if (isHeader(row, above)) grids = gridsUnder(row, layout.side, above, rows[index + 1]);
+    const below = rows[index + 1];
+    if (isHeader(row, above, below)) grids = gridsUnder(row, layout.side, above, below);
     else if (!isFootnote(row, layout.side)) {
       for (const rate of ratesInRow(row, grids)) rates.push(rate);
     }
@@ -38,23 +39,34 @@ export function readGrid(rows: SortedRow[]): FoundRate[] | null {
 }
 
 /** A header comes again on each printed page, for further columns, or for another milk. */
-function headerTest({ top, side }: GridLayout) {
+function headerTest({ top, side }: GridLayout, rows: SortedRow[]) {
   const stepsOf = (row: Row) => figuresIn(row).map(stepIn).join();
   const topSteps = stepsOf(top);
   const topCorner = cellAt(top, side).text;
+  const firstHead = rows.find((row) => row.line > top.line && !isRemark(row))?.cells[side]?.text;
 
-  return (row: SortedRow, above?: SortedRow): boolean => {
+  return (row: SortedRow, above?: SortedRow, below?: Row): boolean => {
     const head = cellAt(row, side);
     if (isFigure(head) && head.number !== 0) return false;
-    if (stepsOf(row) === topSteps) return true;
-    if (isAxisLabel(head)) return head.text === topCorner || holdsOnlySteps(row);
-    return isBlank(head) && followsGap(row, above) && holdsOnlySteps(row);
+    if (stepsOf(row) === topSteps || (isAxisLabel(head) && head.text === topCorner)) return true;
+
+    const hasCorner = isAxisLabel(head) || (isBlank(head) && followsGap(row, above));
+    if (!hasCorner || !holdsOnlySteps(row)) return false;
+    if (head.axes.length > 1 || !row.cells.some(isUsualRate)) return true;
+    // CLR steps look like rates in whole rupees, so something else must show a new table.
+    const startsOver = below !== undefined && cellAt(below, side).text === firstHead;
+    return startsOver || milkOver(row, side, Infinity) !== milkOver(top, side, Infinity);
   };
 }
 
-/** Each further corner in the header starts another grid. */
+/** Each further corner in the header starts another grid, or repeats the row heads on the right. */
 function gridsUnder(header: Row, firstSide: number, above?: Row, below?: Row): Grid[] {
-  const corners = header.cells.slice(figuresIn(header)[0]?.column).filter(isAxisLabel);
+  const repeatsHeads = (column: number) =>
+    !below || cellAt(below, column).number === cellAt(below, firstSide).number;
+  const corners = header.cells
+    .slice(figuresIn(header)[0]?.column)
+    .filter(isAxisLabel)
+    .filter(({ column }) => isFigure(cellAt(header, column + 1)) || repeatsHeads(column));
   const sides = [firstSide, ...corners.map((corner) => corner.column)];
   const firstLabels = labelsOf(header, firstSide, above, below);
   return sides.map((side, index) => ({

@@ -2,6 +2,7 @@ import { FAT_RANGE, MILK_TYPES } from '../../milk/readings.js';
 import { median } from '../../numbers/decimal.js';
 import { cellAt, isFigure, type Cell, type Row } from './cells.js';
 import type { AxisLabels } from './found-rate.js';
+import { isAxisLabel } from './grid-layout.js';
 import { FileRefusal, refusalAt } from './refusal.js';
 import { isRemark, type SortedRow } from './row-kinds.js';
 import {
@@ -158,7 +159,7 @@ function onlyOne([first, second]: Cell[]): Cell | undefined {
 export function columnsByValue(firstRow: Row, body: Row[]): ListColumns {
   const figures = figuresByColumn(body);
   const noHeadings = new FileRefusal('file_no_headings', { line: firstRow.line });
-  if (figures.size > 3) throw noHeadings;
+  if (figures.size > 3 || firstRow.cells.some(isAxisLabel)) throw noHeadings;
 
   const columns = [...figures.keys()].sort((a, b) => a - b);
   const rate =

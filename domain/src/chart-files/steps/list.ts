@@ -42,9 +42,13 @@ function labelsOver({ first, second, rates }: ListColumns, header: Row): AxisLab
 /** Reads one rate a row from each of the lists, which stand side by side. */
 export function readList(rows: SortedRow[], lists: ListColumns[]): FoundRate[] {
   const rates: FoundRate[] = [];
-  // A merged cell names the milk only on its first row.
+  // A merged cell names the milk only on its first row. It holds until a title names another.
   const lastMilk = new Map<ListColumns, string>();
+  let titles = rows[0]?.milkTitles;
   for (const row of rows) {
+    if (isRemark(row) && row.milkTitles !== titles) lastMilk.clear();
+    titles = row.milkTitles;
+
     const countBefore = rates.length;
     for (const list of lists) {
       if (list.from >= row.cells.length) break;

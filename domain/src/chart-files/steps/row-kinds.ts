@@ -80,18 +80,25 @@ function statesTerms(filled: Cell[]): boolean {
   return filled.length - labels.length > 1 && labels.every(namesTerm);
 }
 
-/** A title may mention the milk in passing. Beside rates, "same as cow" is only a comment. */
 function milkTitlesIn(filled: Cell[], kind: SortedRow['kind']): MilkTitle[] | null {
   if (!filled.some(isWords)) return null;
+  const figures = kind === 'figures' ? filled.filter(isFigure) : [];
   const titles: MilkTitle[] = [];
-  for (const { text, column, axes } of filled.filter(isWords)) {
-    if (startsNote(text)) break;
-    const milk = milkTypeIn(text);
-    if (milk && (kind !== 'figures' || isMilkName(text) || axes.length > 0)) {
-      titles.push({ column, milk });
-    }
+  for (const cell of filled.filter(isWords)) {
+    if (startsNote(cell.text)) break;
+    const milk = milkBeside(figures, cell);
+    if (milk) titles.push({ column: cell.column, milk });
   }
   return titles.length > 0 ? titles.slice(0, MOST_TABLES_ACROSS) : null;
+}
+
+/** Before the figures an initial is enough. After them, "same as cow" is only a comment. */
+function milkBeside(figures: Cell[], { text, column, axes }: Cell): MilkType | null {
+  const isBefore = column < (figures[0]?.column ?? 0);
+  if (isBefore && text === 'C') return 'cow';
+  if (isBefore && text === 'B') return 'buffalo';
+  const isAfter = column > (figures.at(-1)?.column ?? Infinity);
+  return isAfter && axes.length === 0 && !isMilkName(text) ? null : milkTypeIn(text);
 }
 
 /** The milk of the table that spans these columns. Empty where no title says, or two disagree. */

@@ -56,7 +56,9 @@ export const namesReference = (text: string) =>
   /(\b|_)(no|id|code|date|chart)\.?$|^no\b|क्रमांक|संख्या|कोड|दिनांक/i.test(text);
 
 export const namesMilkColumn = (text: string) =>
-  /(?<!(rate|chart).?)type|^milk$|animal|cattle|species|category|^c\/b$|प्रकार|^दूध$|पशु/i.test(text);
+  /(?<!(rate|chart).?)type|^milk( name)?$|animal|cattle|species|category|^c\/b$|प्रकार|^दूध$|पशु/i.test(
+    text,
+  );
 
 export const namesSummary = (text: string) =>
   /^((grand |sub ?)?total|average|avg|page|कुल|योग|औसत|पेज)[\s.:]*$/i.test(text);
