@@ -16,6 +16,7 @@ const FAR = 1.25;
 
 export function doubtsAbout(grid: RateGrid, mode: GridMode): Doubt[] {
   const neighboursOf = neighbourFinder(grid);
+  const byFatAlone = paysByFatAlone(grid);
   const describe = (cell: RateCell) => ({
     rate: formatRate(cell.rate),
     cell: cellName(cell, mode),
@@ -23,7 +24,11 @@ export function doubtsAbout(grid: RateGrid, mode: GridMode): Doubt[] {
 
   const far = grid.cells.flatMap((cell): Doubt[] => {
     const { better, poorer } = neighboursOf(cell);
-    const code = farFrom([...better, ...poorer], cell);
+    // A chart by FAT alone repeats a mistyped rate along its whole row.
+    const neighbours = [...better, ...poorer].filter(
+      (other) => !byFatAlone || other.fat !== cell.fat,
+    );
+    const code = farFrom(neighbours, cell);
     return code ? [{ code, cell, details: describe(cell) }] : [];
   });
 
@@ -50,10 +55,20 @@ function unitDoubt({ cells }: RateGrid): Doubt[] {
   return [{ code: 'rates_not_per_litre', cell: null, details: { rate: formatRate(middle) } }];
 }
 
-function farFrom(neighbours: RateCell[], { rate }: RateCell) {
+function paysByFatAlone({ cells }: RateGrid): boolean {
+  const rateByFat = new Map(cells.map(({ fat, rate }) => [fat, rate]));
+  return cells.every(({ fat, rate }) => rate === rateByFat.get(fat));
+}
+
+function farFrom(neighbours: RateCell[], cell: RateCell) {
   if (neighbours.length === 0) return null;
-  if (neighbours.every((other) => other.rate > rate * FAR)) return 'rate_far_below';
-  return neighbours.every((other) => rate > other.rate * FAR) ? 'rate_far_above' : null;
+  if (neighbours.every((other) => isFarAbove(other, cell))) return 'rate_far_below';
+  return neighbours.every((other) => isFarAbove(cell, other)) ? 'rate_far_above' : null;
+}
+
+/** A rate may grow as fast as the FAT does, which is a third from FAT 3 to FAT 4. */
+function isFarAbove(cell: RateCell, other: RateCell): boolean {
+  return cell.rate > other.rate * FAR * Math.max(1, cell.fat / other.fat);
 }
 
 function neighbourFinder({ fatSteps, colSteps, cells }: RateGrid) {
