@@ -26,13 +26,24 @@ function load(file: string): ChartFile {
   return { size, text: size > LIMITS.chartFileBytes ? '' : fileText(readFileSync(file)) };
 }
 
-const { values, positionals } = parseArgs({
-  options: { milk: { type: 'string' }, fat: { type: 'string' } },
-  allowPositionals: true,
-});
-const file = path.resolve(process.env.INIT_CWD ?? '.', positionals[0] ?? fail(USAGE));
+function readArguments() {
+  try {
+    return parseArgs({
+      options: { milk: { type: 'string' }, fat: { type: 'string' } },
+      allowPositionals: true,
+    });
+  } catch {
+    return fail(USAGE);
+  }
+}
+
+const { values, positionals } = readArguments();
+const milk = values.milk?.toLowerCase();
 const fatPlace = (['first', 'second'] as const).find((place) => place === values.fat);
-const reading = readChartFile(load(file), { milk: values.milk, fatPlace });
+if (positionals.length > 1 || fatPlace !== values.fat) fail(USAGE);
+
+const file = path.resolve(process.env.INIT_CWD ?? '.', positionals[0] ?? fail(USAGE));
+const reading = readChartFile(load(file), { milk, fatPlace });
 
 if (reading.kind === 'refused') fail(describeProblem(reading.problem));
 if (reading.kind === 'which_milk') {
