@@ -26,6 +26,7 @@ export async function openAppLock(device: Device, onOutOfTries: () => Promise<vo
     usesBiometrics: () => lock?.usesBiometrics ?? false,
     triesLeft: () => MAX_TRIES - (lock?.wrongTries ?? 0),
     remove: () => keep(null),
+    forgiveWrongTries: () => keep(lock && { ...lock, wrongTries: 0 }),
     allowBiometrics: (usesBiometrics: boolean) => keep(lock && { ...lock, usesBiometrics }),
 
     async setPin(pin: string): Promise<void> {

@@ -102,6 +102,17 @@ test('a slow biometric prompt unlocks, and does not lock again', async () => {
   expect(phone.biometrics.confirm).toHaveBeenCalledTimes(1);
 });
 
+test('unlocking by fingerprint clears the wrong tries', async () => {
+  const phone = await launch(await phoneWithPin({ biometrics: true }));
+  await keys('1111');
+  phone.biometrics.confirm.mockResolvedValueOnce(true);
+  await tap('Use fingerprint or face');
+  await launch(phone);
+  await keys('1111');
+
+  expect(shown('Wrong PIN. 4 tries left.')).toBeOnTheScreen();
+});
+
 test('without biometrics it falls back to the PIN', async () => {
   const phone = await phoneWithPin({ biometrics: true });
   phone.biometrics.isAvailable.mockResolvedValue(false);

@@ -42,7 +42,9 @@ export function useLocked() {
     const prompt = { promptMessage: t('lock.prompt'), cancelLabel: t('lock.usePin') };
     const isConfirmed = await device.biometrics?.confirm(prompt).catch(() => false);
     isPrompting.current = false;
-    if (isConfirmed) setState('open');
+    if (!isConfirmed) return;
+    setState('open');
+    await lock.forgiveWrongTries();
   }
 
   return {

@@ -15,7 +15,7 @@ const SHOWN = 6;
 
 export function RecentEntries({ entries }: { entries: Collection[] }) {
   return (
-    <ScrollView>
+    <ScrollView keyboardShouldPersistTaps="handled">
       {entries.slice(0, SHOWN).map((entry) => (
         <RecentEntry key={entry.id} {...entry} />
       ))}

@@ -126,6 +126,7 @@ export function RateGridView({ grid, mode, selected, spotlight, doubted, onSelec
           ref={across}
           horizontal
           nestedScrollEnabled
+          keyboardShouldPersistTaps="handled"
           onScroll={columns.onScroll}
           scrollEventThrottle={16}
           onLayout={({ nativeEvent }) => setView(nativeEvent.layout)}
@@ -134,6 +135,7 @@ export function RateGridView({ grid, mode, selected, spotlight, doubted, onSelec
           <Animated.ScrollView
             ref={down}
             nestedScrollEnabled
+            keyboardShouldPersistTaps="handled"
             onScroll={rows.onScroll}
             scrollEventThrottle={16}
           >
