@@ -25,27 +25,9 @@ const TALL_PHONE = 760;
 export const Keypad = memo(function Keypad({ onKey, mainLabel, sideLabel, sideIcon }: Props) {
   const { t } = useTranslation();
   const isTall = useWindowDimensions().height >= TALL_PHONE;
-  const digit = (key: KeypadKey, size = 'flex-1') => (
-    <Key key={key} label={key} size={size} onPress={() => onKey(key)}>
-      <Text size="heading" bold>
-        {key}
-      </Text>
-    </Key>
-  );
-
   return (
     <View className={`flex-row px-[9px] pb-[3px] ${isTall ? 'h-[259px]' : 'h-[207px]'}`}>
-      <View className="w-3/4">
-        {DIGIT_ROWS.map((row) => (
-          <View key={row[0]} className="flex-1 flex-row">
-            {row.map((key) => digit(key))}
-          </View>
-        ))}
-        <View className="flex-1 flex-row">
-          {digit('.', 'w-1/3')}
-          {digit('0')}
-        </View>
-      </View>
+      <Digits onKey={onKey} />
       <View className="w-1/4">
         <Key label={t('common.backspace')} size="h-1/4" onPress={() => onKey('backspace')}>
           <Icon name="backspace-outline" size={26} />
@@ -61,6 +43,29 @@ export const Keypad = memo(function Keypad({ onKey, mainLabel, sideLabel, sideIc
             {mainLabel}
           </Text>
         </Key>
+      </View>
+    </View>
+  );
+});
+
+const Digits = memo(function Digits({ onKey }: Pick<Props, 'onKey'>) {
+  const digit = (key: KeypadKey, size = 'flex-1') => (
+    <Key key={key} label={key} size={size} onPress={() => onKey(key)}>
+      <Text size="heading" bold>
+        {key}
+      </Text>
+    </Key>
+  );
+  return (
+    <View className="w-3/4">
+      {DIGIT_ROWS.map((row) => (
+        <View key={row[0]} className="flex-1 flex-row">
+          {row.map((key) => digit(key))}
+        </View>
+      ))}
+      <View className="flex-1 flex-row">
+        {digit('.', 'w-1/3')}
+        {digit('0')}
       </View>
     </View>
   );

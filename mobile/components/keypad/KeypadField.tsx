@@ -1,9 +1,10 @@
-import { useLayoutEffect, useRef } from 'react';
+import { memo, useLayoutEffect, useRef } from 'react';
 import { TextInput, View } from 'react-native';
 import type { Colour } from '@/constants/colours';
 import { Icon, type IconName } from '../Icon';
 import { LARGEST_TEXT_SCALE, Text, useTextStyle } from '../Text';
 import { usePalette } from '../theme';
+import { useStableHandler } from '../use-stable-handler';
 
 interface Props {
   label: string;
@@ -21,7 +22,19 @@ interface Props {
 }
 
 /** A real text input with the system keyboard held back, so screen readers and real keyboards work. */
-export function KeypadField({
+export function KeypadField({ onActivate, onEdit, onEnter, ...look }: Props) {
+  // With steady handlers, a key press redraws only the field that it changed.
+  return (
+    <Field
+      {...look}
+      onActivate={useStableHandler(() => onActivate?.())}
+      onEdit={useStableHandler(onEdit)}
+      onEnter={useStableHandler(onEnter)}
+    />
+  );
+}
+
+const Field = memo(function Field({
   label,
   text,
   placeholder,
@@ -74,4 +87,4 @@ export function KeypadField({
       />
     </View>
   );
-}
+});

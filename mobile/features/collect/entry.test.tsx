@@ -157,7 +157,7 @@ describe('the rate', () => {
     await keys('7> 10> 62 91>');
 
     expect(
-      shown('“Cow January” does not reach FAT 6.2, SNF 9.1. Type the rate.'),
+      shown('Type the rate. “Cow January” does not reach FAT 6.2, SNF 9.1.'),
     ).toBeOnTheScreen();
     expect(entriesOn(phone)).toEqual([]);
   });

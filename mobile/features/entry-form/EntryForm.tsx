@@ -1,34 +1,24 @@
-import {
-  formatRate,
-  formatReading,
-  formatRupees,
-  settledBadField,
-  shownText,
-  type EntryField,
-} from '@dohani/domain';
+import { formatRate, settledBadField, shownText, type EntryField } from '@dohani/domain';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { RoundButton } from '@/components/buttons/RoundButton';
+import { View } from 'react-native';
 import { useIsCovered } from '@/components/dialogs/sheets';
-import { Icon } from '@/components/Icon';
 import { Keypad } from '@/components/keypad/Keypad';
 import { KeypadField } from '@/components/keypad/KeypadField';
-import { useStableHandler } from '@/components/keypad/use-stable-handler';
+import { useStableHandler } from '@/components/use-stable-handler';
 import { Columns, Row } from '@/components/layout/Row';
-import { Text } from '@/components/Text';
-import { readingsText } from '@/i18n/wording';
+import { Amount, DerivedReading, MilkmanLine } from './EntryFigures';
 import { EntryNotice } from './EntryNotice';
-import { useEntryForm, type EntryFormOptions, type EntryFormState } from './use-entry-form';
-
-const NOTHING_YET = '—';
+import { useEntryForm, type EntryFormOptions } from './use-entry-form';
 
 /** The fields and keypad for a new entry or a correction. `children` fill the space between them. */
 export function EntryForm({ children, ...options }: EntryFormOptions & { children?: ReactNode }) {
   const { t } = useTranslation();
   const form = useEntryForm(options);
   const press = useStableHandler(form.press);
+  const findMilkman = useStableHandler(form.findMilkman);
+  const swapReading = useStableHandler(form.swapReading);
   const isCovered = useIsCovered();
   const takesFocus = useIsFocused() && !isCovered;
   const { view } = form;
@@ -49,6 +39,7 @@ export function EntryForm({ children, ...options }: EntryFormOptions & { childre
     onEdit: (text: string) => form.edit(name, text),
     onEnter: () => press('main'),
   });
+  const derived = typing.typedReading === 'snf' ? 'clr' : 'snf';
   const chartRate = view.lookup?.rate ? formatRate(view.lookup.rate) : '';
 
   return (
@@ -58,11 +49,12 @@ export function EntryForm({ children, ...options }: EntryFormOptions & { childre
           <View className="w-20">
             <KeypadField {...field('code')} />
           </View>
-          <MilkmanLine {...form} />
-          <RoundButton
-            icon="search-outline"
-            label={t('collect.findMilkman')}
-            onPress={form.findMilkman}
+          <MilkmanLine
+            code={typing.keys.code}
+            milkman={view.milkman}
+            last={view.last}
+            mayDeliver={view.mayDeliver}
+            onFind={findMilkman}
           />
         </Row>
         <Columns>
@@ -71,7 +63,11 @@ export function EntryForm({ children, ...options }: EntryFormOptions & { childre
           <KeypadField {...field(typing.typedReading)} />
         </Columns>
         <Columns>
-          <DerivedReading {...form} />
+          <DerivedReading
+            name={derived}
+            value={view.readings?.[derived]}
+            onSwap={view.chart?.mode === 'fat_clr' || derived === 'snf' ? swapReading : undefined}
+          />
           <KeypadField
             {...field('rate')}
             icon="create-outline"
@@ -79,20 +75,7 @@ export function EntryForm({ children, ...options }: EntryFormOptions & { childre
             tone={view.rateOverridden ? 'plum' : 'ink'}
             text={typing.keys.rate || (typing.field === 'rate' ? '' : chartRate)}
           />
-          <View className="pl-1 pt-1">
-            <Text size="label" tone="muted">
-              {t('common.amount')}
-            </Text>
-            <Text
-              bold
-              size={(view.amount ?? 0) < 10_000 ? 'figure' : 'small'}
-              tone="plum"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {view.amount === null ? NOTHING_YET : formatRupees(view.amount)}
-            </Text>
-          </View>
+          <Amount amount={view.amount} />
         </Columns>
       </View>
       <View className="flex-1 overflow-hidden">
@@ -108,56 +91,5 @@ export function EntryForm({ children, ...options }: EntryFormOptions & { childre
         mainLabel={t(view.missing.length === 0 ? 'collect.saveKey' : 'common.next')}
       />
     </View>
-  );
-}
-
-function MilkmanLine({ view: { milkman, mayDeliver, last }, draft }: EntryFormState) {
-  const { t } = useTranslation();
-  const { code } = draft.typing.keys;
-  if (!milkman) {
-    return (
-      <Text size="small" tone={code ? 'bad' : 'muted'} className="flex-1">
-        {code ? t('collect.unknownCode', { code }) : t('collect.typeCode')}
-      </Text>
-    );
-  }
-  const history = last
-    ? t('collect.last', { readings: readingsText(t, last) })
-    : t('collect.firstEntry');
-  return (
-    <View aria-live="polite" className="flex-1">
-      <Text size="title" bold numberOfLines={1}>
-        {milkman.name}
-      </Text>
-      <Text size="label" tone={mayDeliver ? 'muted' : 'bad'} numberOfLines={1}>
-        {mayDeliver ? history : t('collect.inactive')}
-      </Text>
-    </View>
-  );
-}
-
-function DerivedReading({ view: { readings, chart }, draft, swapReading }: EntryFormState) {
-  const { t } = useTranslation();
-  const derived = draft.typing.typedReading === 'snf' ? 'clr' : 'snf';
-  const canSwap = chart?.mode === 'fat_clr' || derived === 'snf';
-  const name = t(`milk.${derived}`);
-  return (
-    <Pressable
-      role={canSwap ? 'button' : undefined}
-      accessibilityHint={t('collect.typeInstead', { reading: name })}
-      disabled={!canSwap}
-      onPress={swapReading}
-      className="h-[54px] pl-3 pt-1 active:opacity-60"
-    >
-      <View className="flex-row items-center gap-1">
-        <Text size="label" tone="muted">
-          {name}
-        </Text>
-        {canSwap && <Icon name="create-outline" size={11} tone="muted" />}
-      </View>
-      <Text size="figure" bold>
-        {readings ? formatReading(readings[derived]) : NOTHING_YET}
-      </Text>
-    </Pressable>
   );
 }

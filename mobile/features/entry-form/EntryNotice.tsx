@@ -22,7 +22,7 @@ export function EntryNotice({
   if (readings && lookup?.rate === null) {
     return (
       <Notice
-        text={`${noRateText(t, lookup.reason, { chart, milkType, readings })} ${t(rateOverridden ? 'collect.typedRate' : 'collect.typeRate')}`}
+        text={`${t(rateOverridden ? 'collect.typedRate' : 'collect.typeRate')} ${noRateText(t, lookup.reason, { chart, milkType, readings })}`}
       />
     );
   }

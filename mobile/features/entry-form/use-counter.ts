@@ -24,8 +24,13 @@ export function useCounter(when: DatedShift, original?: Collection): Query<Count
   const constants = useMember().business;
   const [typesClr] = useSetting('typesClr');
   const milkmen = useMilkmenQuery();
-  const last = useLastEntriesQuery();
-  const entries = useShiftEntriesQuery(when);
+  // These two are read again after each save, and only their result should cause a redraw.
+  const last = useLastEntriesQuery(undefined, {
+    selectFromResult: ({ data, error }) => ({ data, error }),
+  });
+  const entries = useShiftEntriesQuery(when, {
+    selectFromResult: ({ data, error }) => ({ data, error }),
+  });
   const charts = useChartsInForceQuery(when);
   const queries = [milkmen, last, entries, charts];
 

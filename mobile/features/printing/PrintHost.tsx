@@ -2,7 +2,7 @@ import { createContext, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { toast } from '@/components/feedback/toast';
-import { useStableHandler } from '@/components/keypad/use-stable-handler';
+import { useStableHandler } from '@/components/use-stable-handler';
 import { printImage } from '@/services/printer/print-image';
 import { DOTS_ACROSS } from '@/services/printer/printer';
 import { Queue } from '@/services/queue';

@@ -1,8 +1,8 @@
-import { addDays, dayOf, FIRST_PULL_DAYS, type PullAnswer } from '@dohani/domain';
+import { addDays, dayOf, FIRST_PULL_DAYS, sum, type PullAnswer } from '@dohani/domain';
 import { readFact, writeFact, type PullPosition } from '../database/facts';
 import { SYNCED_TABLES } from '../database/records';
 import { storeFromServer } from './from-server';
-import { SYNC_TIMEOUT_MS, type Link } from './link';
+import { SYNC_TIMEOUT_MS, type Link, type Topic } from './link';
 
 /** `onProgress` hears how many records have arrived, while more are to come. */
 export async function pullAll(link: Link, onProgress: (received: number) => void): Promise<void> {
@@ -10,33 +10,42 @@ export async function pullAll(link: Link, onProgress: (received: number) => void
     cursor: 0,
     from: addDays(dayOf(link.clock.now()), -FIRST_PULL_DAYS),
   };
+  let page = await requestPage(link, position);
   let received = 0;
 
-  for (;;) {
-    const { cursor: since, from, firstClock, syncedAt } = position;
-    const params = syncedAt ? { since } : { since, from, firstClock };
-    const page = await link.request<PullAnswer>({ url: '/sync', params, timeout: SYNC_TIMEOUT_MS });
-    await link.adopt(page.account);
-
-    position = {
-      from,
-      cursor: page.cursor,
-      firstClock: firstClock ?? page.clock,
-      syncedAt: page.hasMore ? syncedAt : link.clock.now().toISOString(),
-    };
-    received += await storePage(link, page, position);
-    if (!page.hasMore) return;
-    onProgress(received);
+  while (page.hasMore) {
+    position = { firstClock: page.clock, ...position, cursor: page.cursor };
+    onProgress((received += sizeOf(page)));
+    // The next page travels while this one is stored.
+    [page] = await Promise.all([requestPage(link, position), storePage(link, page, position)]);
   }
+  await storePage(link, page, {
+    from: position.from,
+    cursor: page.cursor,
+    syncedAt: link.clock.now().toISOString(),
+  });
+}
+
+const sizeOf = (page: PullAnswer) => sum(SYNCED_TABLES.map((table) => page[table].length));
+
+async function requestPage(
+  link: Link,
+  { cursor: since, from, firstClock, syncedAt }: PullPosition,
+): Promise<PullAnswer> {
+  const params = syncedAt ? { since } : { since, from, firstClock };
+  const page = await link.request<PullAnswer>({ url: '/sync', params, timeout: SYNC_TIMEOUT_MS });
+  await link.adopt(page.account);
+  return page;
 }
 
 /** The records and the cursor are committed together, so that a restart skips nothing. */
-async function storePage(link: Link, page: PullAnswer, position: PullPosition): Promise<number> {
-  const tables = SYNCED_TABLES.filter((table) => page[table].length > 0);
+async function storePage(link: Link, page: PullAnswer, position: PullPosition): Promise<void> {
+  const changed: Topic[] = ['position'];
   await link.database.transaction(async (sql) => {
-    for (const table of tables) await storeFromServer(sql, link.owner, table, page[table]);
+    for (const table of SYNCED_TABLES) {
+      if (await storeFromServer(sql, link.owner, table, page[table])) changed.push(table);
+    }
     await writeFact(sql, 'position', position);
   });
-  link.announce([...tables, 'position']);
-  return tables.reduce((count, table) => count + page[table].length, 0);
+  link.announce(changed);
 }

@@ -27,8 +27,11 @@ export async function pushAll(link: Link, { cautious }: { cautious: boolean }): 
     if (!kind) return;
 
     const results = await send(link, batch);
-    await link.database.transaction((sql) => settle(sql, link, kind, batch, results));
-    link.announce([TABLE_OF_KIND[kind], 'outbox']);
+    const isChanged = await link.database.transaction((sql) =>
+      settle(sql, link, kind, batch, results),
+    );
+    const allStored = results.every((result) => result.record);
+    link.announce(isChanged || !allStored ? [TABLE_OF_KIND[kind], 'outbox'] : ['outbox']);
     size = Math.min(size * 4, LIMITS.writesPerPush);
 
     // A write that is still ahead after restamping waits for the next sync, or this would spin.
@@ -76,13 +79,14 @@ function refusesTheWrites({ status = 0, problem }: ProblemError): boolean {
   return status >= 400 && status < 500 && ![401, 408, 429].includes(status) && !isAboutTheUser;
 }
 
+/** Answers whether the server's records differ from the device's. */
 async function settle(
   sql: Sql,
   link: Link,
   kind: WriteKind,
   batch: Unsent[],
   results: WriteResult[],
-): Promise<void> {
+): Promise<boolean> {
   const { owner } = link;
   const queued = await sql<{ id: string; revision: number }>(
     `SELECT id, revision FROM outbox
@@ -107,7 +111,7 @@ async function settle(
     }
   }
   await dequeue(sql, owner, kind, accepted);
-  await storeFromServer(
+  return storeFromServer(
     sql,
     owner,
     TABLE_OF_KIND[kind],

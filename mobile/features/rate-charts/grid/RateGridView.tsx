@@ -10,7 +10,7 @@ import {
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, View } from 'react-native';
-import { useStableHandler } from '@/components/keypad/use-stable-handler';
+import { useStableHandler } from '@/components/use-stable-handler';
 import { Text } from '@/components/Text';
 import { secondReading } from '../chart-wording';
 import {

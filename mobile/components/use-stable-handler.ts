@@ -1,10 +1,12 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 
 /** One function for the component's life, which always calls the latest handler. */
-export function useStableHandler<Argument>(handler: (argument: Argument) => void) {
+export function useStableHandler<Args extends unknown[], Result>(
+  handler: (...args: Args) => Result,
+) {
   const latest = useRef(handler);
   useLayoutEffect(() => {
     latest.current = handler;
   });
-  return useCallback((argument: Argument) => latest.current(argument), []);
+  return useCallback((...args: Args) => latest.current(...args), []);
 }
