@@ -4,6 +4,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { useDismissSheets } from '@/components/dialogs/sheets';
 import { usePalette } from '@/components/theme';
 import type { Screens } from '@/constants/screens';
 import { PrintHost } from '@/features/printing/PrintHost';
@@ -51,6 +52,8 @@ function MemberRoutes({ member }: { member: MemberAccount }) {
           <NavigationContainer
             theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: surface } }}
             linking={{ enabled: Platform.OS === 'web', prefixes: [], config: ADDRESSES }}
+            // A browser's Back button can leave a screen from under its sheet.
+            onStateChange={useDismissSheets()}
             documentTitle={{ formatter: () => t('common.appName') }}
           >
             <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>

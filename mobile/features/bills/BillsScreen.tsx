@@ -96,7 +96,14 @@ export function BillsScreen() {
         )}
       </Toolbar>
       <List
-        query={query}
+        // Drafts come first, since they are waiting for someone.
+        query={{
+          ...query,
+          currentData: query.currentData && [
+            ...drafts,
+            ...bills.filter((bill) => bill.status !== 'draft'),
+          ],
+        }}
         add={{ label: t('bills.generate'), onPress: () => go.navigate('GenerateBills') }}
         empty={{ icon: 'receipt-outline', title: t('bills.empty'), hint: t('bills.emptyHint') }}
         group={(bill) => ({ title: periodText(t, bill) })}

@@ -62,12 +62,14 @@ test.each([[['Finalize 1 draft']], [['Ramesh', 'Finalize']]])(
   },
 );
 
-test('a draft’s charges can be edited', async () => {
+test('a draft’s charges and layout can be edited together', async () => {
   const { api } = await bills('Ramesh', 'Options', 'Edit charges and layout');
   await fill({ 'Other charges': '15' });
-  await tap('Save');
+  await tap(/^Layout: /, 'Passbook', 'Save');
 
-  expect(api.sentTo('PUT /bills/:id')).toMatchObject([{ headLoad: 20, otherCharges: 15 }]);
+  expect(api.sentTo('PUT /bills/:id')).toMatchObject([
+    { headLoad: 20, otherCharges: 15, layout: 5 },
+  ]);
 });
 
 test('a draft can be deleted', async () => {
