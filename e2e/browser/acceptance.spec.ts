@@ -123,7 +123,7 @@ test('8. Bulk payment', async ({ app, dairy }) => {
   await finalBillFor(dairy, 'Ramesh', { rate: 50 });
   await finalBillFor(dairy, 'Sita', { rate: 30 });
   await app.signIn(dairy.email);
-  await app.tap('More', 'Payments', 'Bulk payment', 'Pay ₹800.00 to 2');
+  await app.tap('More', 'Payments', 'Bulk payment', 'Pay ₹800.00 to 2 milkmen', 'Pay');
   await app.button('Pay a milkman').waitFor();
 
   const [first, second] = await dairy.list('/payments');

@@ -2,7 +2,7 @@ import type { ProblemCode } from '@dohani/domain';
 
 /** The English is in `domain`, where the server also reads it. */
 export const problemsInHindi: Record<ProblemCode, string> = {
-  required: 'इसे भरें।',
+  required: 'यह ज़रूरी है।',
   wrong_type: 'यह सही तरह की जानकारी नहीं है।',
   not_a_choice: 'इनमें से एक चुनें।',
   not_a_number: 'अंक लिखें।',
@@ -68,7 +68,7 @@ export const problemsInHindi: Record<ProblemCode, string> = {
 
   bad_printer_address: 'पता ऐसे लिखें: 192.168.1.50:9100।',
   charge_out_of_range: '₹0 से ₹99,99,99,999.99 तक की राशि लिखें।',
-  nothing_to_bill: 'इस अवधि में बिना बिल का कोई दूध नहीं बचा।',
+  nothing_to_bill: 'इस अवधि का कोई बिल बनना बाकी नहीं।',
   bill_not_draft: 'बिल {{number}} अब ड्राफ्ट नहीं है।',
   bill_not_final: 'बिल {{number}} ड्राफ्ट है। इसे रद्द करने की जगह हटाएं।',
   bill_empty: 'बिल {{number}} में कोई एंट्री नहीं बची। इसे हटा दें।',

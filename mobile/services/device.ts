@@ -52,8 +52,8 @@ export interface CoreDevice {
 export interface Device extends CoreDevice {
   newId(): string;
   sha256(text: string): Promise<string>;
-  /** A hint that the network is back. Answers the function that stops listening. */
-  onReconnect(listener: () => void): () => void;
+  /** A hint that the network has come or gone. Answers the function that stops listening. */
+  onNetworkChange(listener: () => void): () => void;
   files: Files;
   /** A resized picture as a data URI, or null when the user picks none. */
   pickLogo(): Promise<string | null>;

@@ -6,13 +6,13 @@ import { memoryApi } from './memory-api';
 import { memoryDevice } from './memory-device';
 
 export function newPhone(api = memoryApi()) {
-  const reconnects = new Signal();
+  const networkChanges = new Signal();
   return Object.assign(memoryDevice(api.http), {
     api,
-    reconnects,
+    networkChanges,
     newId: randomUUID,
     sha256: async (text) => createHash('sha256').update(text).digest('hex'),
-    onReconnect: (listener) => reconnects.listen(listener),
+    onNetworkChange: (listener) => networkChanges.listen(listener),
     files: { pickChart: jest.fn(), shareCsv: jest.fn(async () => {}) },
     pickLogo: jest.fn(),
     documents: { sharePdf: jest.fn(async () => {}), print: jest.fn(async () => {}) },

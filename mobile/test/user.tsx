@@ -87,7 +87,7 @@ export async function beAway(seconds) {
 
 export async function setNetwork(phone, network) {
   phone.api.network = network;
-  await act(async () => phone.reconnects.emit());
+  await act(async () => phone.networkChanges.emit());
   await settle();
 }
 

@@ -57,6 +57,16 @@ test('of two people paying the same balances at once, one is refused', async () 
   expect(replies.map((reply) => reply.status).sort()).toEqual([201, 409]);
 });
 
+test('a day’s payments stand in the ledger in the order they were made', async () => {
+  const { owner, milkman } = await dairyWithFinalBill();
+  for (const amount of [1, 2, 3, 4, 5])
+    await saved(owner, 'payments', aPayment(milkman, { amount }));
+
+  const { lines } = await read(owner, `/milkmen/${milkman.id}/ledger`);
+
+  expect(lines.map((line) => line.amount)).toEqual([360, 1, 2, 3, 4, 5]);
+});
+
 test('a statement opens with what came before it, and closes before what came after', async () => {
   const { owner, milkman } = await dairyWithFinalBill();
   await saved(owner, 'payments', aPayment(milkman, { date: '2027-01-12' }));

@@ -1,6 +1,6 @@
 export const generalProblems = {
   // A field's value
-  required: 'Fill this in.',
+  required: 'This is needed.',
   wrong_type: 'This is not the right kind of value.',
   not_a_choice: 'Pick one of the choices.',
   not_a_number: 'Type a number.',

@@ -26,6 +26,9 @@ export function Loaded<Data>({ query, children }: Props<Data>) {
   if (!error && currentData === undefined) return <Skeleton />;
 
   const problem = problemOf(error ?? { code: 'not_found' });
+  if (problem.code === 'not_found' || problem.code === 'not_an_id') {
+    return <EmptyState icon="search-outline" title={t('problems.not_found')} />;
+  }
   return (
     <EmptyState
       icon={problem.code === 'offline' ? 'cloud-offline-outline' : 'alert-circle-outline'}

@@ -17,12 +17,14 @@ const ICONS: Record<Tone, IconName> = {
 
 interface Props {
   text: string;
+  /** A few words at the right. */
+  aside?: string;
   tone?: Tone;
   icon?: IconName;
   onPress?: Action;
 }
 
-export function Notice({ text, tone = 'caution', icon = ICONS[tone], onPress }: Props) {
+export function Notice({ text, aside, tone = 'caution', icon = ICONS[tone], onPress }: Props) {
   const { run } = useAction(onPress);
   const frame = `flex-row items-center gap-2 rounded-2xl px-3 py-1.5 ${TINTS[tone]}`;
   const content = (
@@ -31,6 +33,11 @@ export function Notice({ text, tone = 'caution', icon = ICONS[tone], onPress }: 
       <Text size="small" tone={tone} className="flex-1">
         {text}
       </Text>
+      {aside ? (
+        <Text size="label" tone={tone}>
+          {aside}
+        </Text>
+      ) : null}
     </>
   );
   if (!onPress)

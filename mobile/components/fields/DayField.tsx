@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { fullDayText } from '@/i18n/wording';
 import { useToday } from '@/store/hooks';
-import { useStableHandler } from '../keypad/use-stable-handler';
+import { useStableHandler } from '../use-stable-handler';
 import { SchemeContext } from '../theme';
 import { Labelled, PillButton, type FieldProps } from './Labelled';
 

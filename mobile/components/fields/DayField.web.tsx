@@ -5,7 +5,7 @@ import { fullDayText } from '@/i18n/wording';
 import { useToday } from '@/store/hooks';
 import { Labelled, Pill, type FieldProps } from './Labelled';
 
-/** The browser's own date input lies unseen over our pill, which writes the day before the month. */
+/** The browser's own date input shows only while in use. At rest, our pill writes the day first. */
 export function DayField({ value, onChange, ...labelled }: FieldProps<Day>) {
   const { t } = useTranslation();
   const today = useToday();
@@ -18,7 +18,7 @@ export function DayField({ value, onChange, ...labelled }: FieldProps<Day>) {
           type="date"
           aria-label={labelled.label}
           value={day}
-          className="absolute inset-0 h-full w-full cursor-pointer opacity-0"
+          className="absolute inset-0 h-full w-full cursor-pointer rounded-full bg-field px-4 text-ink opacity-0 outline-none focus-within:opacity-100"
           onClick={({ currentTarget }) => currentTarget.showPicker()}
           onChange={({ target }) => isDay(target.value) && onChange(target.value)}
         />

@@ -58,7 +58,11 @@ export function Screen({ title, action, footer, children, ...frame }: ScreenProp
       </View>
       {useIsOffline() && (
         <View className="px-3 pb-2">
-          <Notice icon="cloud-offline-outline" text={t('common.offline')} />
+          <Notice
+            icon="cloud-offline-outline"
+            text={t('common.offline')}
+            aside={t('common.mayBeOld')}
+          />
         </View>
       )}
       <View className="flex-1">{children}</View>

@@ -11,6 +11,7 @@ import { useRecordId } from '@/components/forms/use-record-id';
 import type { ScreenProps } from '@/constants/screens';
 import { useToday } from '@/store/hooks';
 import { useDeleteExpenseMutation, useExpenseQuery, useSaveExpenseMutation } from './queries';
+import { useCategories } from './use-categories';
 
 export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>) {
   const id = route.params?.id;
@@ -26,6 +27,8 @@ export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>) {
 function ExpenseForm({ expense }: { expense?: Expense }) {
   const { t } = useTranslation();
   const form = useCheckedForm(expenseSchema, { id: useRecordId(), date: useToday(), ...expense });
+  const category = form.field('category');
+  const categories = useCategories();
   const [save] = useSaveExpenseMutation();
   const [remove] = useDeleteExpenseMutation();
   return (
@@ -38,12 +41,17 @@ function ExpenseForm({ expense }: { expense?: Expense }) {
       }
     >
       <NumberField {...form.field('amount')} label={t('common.amount')} />
-      <TextField {...form.field('category')} label={t('accounts.category')} />
+      <TextField
+        {...category}
+        value={categories.shown(category.value)}
+        onChange={(typed) => category.onChange(categories.stored(typed))}
+        label={t('accounts.category')}
+      />
       <Choices
-        {...form.field('category')}
+        {...category}
         label={t('accounts.usualCategories')}
-        options={Object.values(t('accounts.categories', { returnObjects: true }))}
-        nameOf={(name) => name}
+        options={categories.usual}
+        nameOf={categories.shown}
       />
       <DayField {...form.field('date')} label={t('common.date')} />
       <TextField {...form.field('note')} label={t('payments.note')} />

@@ -12,14 +12,19 @@ import { useGo } from '@/components/navigation/use-go';
 import { dotted, fullDayText } from '@/i18n/wording';
 import { useToday } from '@/store/hooks';
 import { useExpensesInfiniteQuery, useExpenseTotalsQuery } from './queries';
+import { useCategories } from './use-categories';
 
 export function ExpensesScreen() {
   const { t } = useTranslation();
   const go = useGo();
   const [period, setPeriod] = useState(monthOf(useToday()));
+  const categories = useCategories();
   const totals = itemsIn(useExpenseTotalsQuery(period).currentData);
   const facts = [
-    ...totals.map(({ category, amount }) => ({ label: category, value: formatRupees(amount) })),
+    ...totals.map(({ category, amount }) => ({
+      label: categories.shown(category),
+      value: formatRupees(amount),
+    })),
     {
       label: t('common.total'),
       value: totals.length > 0 && formatRupees(sum(totals.map(({ amount }) => amount))),
@@ -44,7 +49,7 @@ export function ExpensesScreen() {
         empty={{ icon: 'wallet-outline', title: t('accounts.noExpenses') }}
         row={({ id, date, category, amount, note }) => (
           <ListRow
-            title={category}
+            title={categories.shown(category)}
             subtitle={dotted(fullDayText(t, date), note)}
             figure={formatRupees(amount)}
             onPress={() => go.navigate('ExpenseForm', { id })}

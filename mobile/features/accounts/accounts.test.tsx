@@ -13,6 +13,14 @@ test('an expense is recorded under its category', async () => {
   ]);
 });
 
+test('a usual category is the same one in Hindi', async () => {
+  const { api } = await accountant({}, 'हिंदी', 'हिसाब', 'खर्च', 'खर्च जोड़ें');
+  await fill({ राशि: '450', मद: 'मज़दूरी' });
+  await tap('सेव करें');
+
+  expect(api.all('expenses')).toMatchObject([{ category: 'Wages' }]);
+});
+
 describe('party dues', () => {
   const due = {
     partyId: 'meena',

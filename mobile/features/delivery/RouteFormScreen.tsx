@@ -48,13 +48,20 @@ function StopsField({ value, onChange, ...labelled }: FieldProps<string[]>) {
   const { t } = useTranslation();
   const choose = useChoose();
   const customers = useParties('customer');
+  const routes = useRoutesQuery().data?.items;
   const stops = value ?? [];
   const without = (id: string) => stops.filter((stop) => stop !== id);
 
   async function add() {
     const id = await choose(
       t('delivery.addStop'),
-      customers.options().filter((option) => !stops.includes(option.value)),
+      customers
+        .options()
+        .filter((option) => !stops.includes(option.value))
+        .map((option) => {
+          const route = routes?.find(({ stopOrder }) => stopOrder.includes(option.value))?.name;
+          return { ...option, subtitle: route && t('delivery.nowOn', { route }) };
+        }),
     );
     if (id) onChange([...stops, id]);
   }

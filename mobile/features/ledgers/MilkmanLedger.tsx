@@ -65,10 +65,15 @@ export function LedgerButtons({ milkman }: { milkman: Milkman }) {
   const askPeriod = useAskPeriod();
   const documents = useDocuments();
   const isOffline = useIsOffline();
+  const lastDate = useLedgerQuery({ id: milkman.id }).data?.lines.at(-1)?.date ?? today;
   const [loadLedger] = useLazyLedgerQuery();
 
   async function shareStatement() {
-    const period = await askPeriod({ from: monthOf(cycleBefore(today).from).from, to: today });
+    // A bill is dated by its period's last day, which may still lie ahead.
+    const period = await askPeriod({
+      from: monthOf(cycleBefore(today).from).from,
+      to: lastDate > today ? lastDate : today,
+    });
     if (!period) return;
     const ledger = await loadLedger({ id: milkman.id, ...period }).unwrap();
     await documents.sharePdf(`${t('ledger.statement')} ${milkman.name}`, [

@@ -2,6 +2,7 @@ import { formatRupees, PAYMENT_MODES } from '@dohani/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/buttons/Button';
+import { useConfirm } from '@/components/dialogs/use-confirm';
 import { ProblemNotice } from '@/components/feedback/Notice';
 import { Choices } from '@/components/fields/Choices';
 import { DayField } from '@/components/fields/DayField';
@@ -25,9 +26,19 @@ export function BulkPaymentScreen() {
   const bulk = useBulkPayment();
   const { shares, ticked } = bulk;
   const allowLeaving = useLeaveGuard(bulk.isChanged);
+  const confirm = useConfirm();
+  const payLabel = t('payments.payAll', { amount: formatRupees(bulk.total), count: ticked.length });
   const allTicked = ticked.length === shares.length;
 
   async function pay() {
+    if (
+      !(await confirm({
+        title: payLabel,
+        message: t('payments.bulkMessage', { mode: t(`payments.modes.${bulk.mode.value}`) }),
+        action: t('payments.pay'),
+      }))
+    )
+      return;
     await bulk.pay();
     allowLeaving();
     go.replace('MilkmanPayments');
@@ -45,7 +56,7 @@ export function BulkPaymentScreen() {
             onPress={() => bulk.choose([share], { isTicked: !share.isTicked })}
           />
         </View>
-        <View className="w-28">
+        <View className="w-32">
           {share.isTicked && (
             <TextBox
               key={share.milkmanId}
@@ -90,14 +101,7 @@ export function BulkPaymentScreen() {
             {!bulk.isValid && ticked.length > 0 && (
               <ProblemNotice problem={{ code: 'amount_out_of_range' }} />
             )}
-            <Button
-              label={t('payments.payAll', {
-                amount: formatRupees(bulk.total),
-                total: ticked.length,
-              })}
-              disabled={!bulk.isValid || isOffline}
-              onPress={pay}
-            />
+            <Button label={payLabel} disabled={!bulk.isValid || isOffline} onPress={pay} />
           </>
         )
       }

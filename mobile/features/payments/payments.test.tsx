@@ -67,7 +67,7 @@ describe('a bulk payment', () => {
   test('pays the ticked amounts, and carries the balances that were shown', async () => {
     const { api } = await accountant('Payments', 'Bulk payment', '1 Ramesh');
     await fill({ 'Amount: Sita': '250' });
-    await tap('Pay ₹250.00 to 1');
+    await tap('Pay ₹250.00 to 1 milkman', 'Pay');
 
     expect(api.sentTo('POST /payments/bulk')).toMatchObject([
       { payments: [{ partyId: sita.id, amount: 250, balance: 300 }] },
@@ -77,7 +77,7 @@ describe('a bulk payment', () => {
   test('is retried with the same ids', async () => {
     const { api } = await accountant('Payments', 'Bulk payment');
     api.refuse('POST /payments/bulk', 500, 'server_error');
-    await tap('Pay ₹800.00 to 2', 'Pay ₹800.00 to 2');
+    await tap(/^Pay ₹800.00/, 'Pay', /^Pay ₹800.00/, 'Pay');
 
     const [first, second] = api.sentTo('POST /payments/bulk');
     expect(second).toEqual(first);

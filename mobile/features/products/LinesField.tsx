@@ -20,7 +20,8 @@ interface Props {
   error?: string;
   /** The error for a path within the lines, such as `0.qty`. */
   errorAt: (path: string) => string | undefined;
-  hasPrices?: boolean;
+  /** A sale starts from the product's price. A purchase has its own. */
+  prices?: 'listed' | 'typed';
   warningFor?: (productId: string) => string | undefined;
 }
 
@@ -30,7 +31,7 @@ export function LinesField({
   onChange,
   error,
   errorAt,
-  hasPrices,
+  prices,
   warningFor,
 }: Props) {
   const { t } = useTranslation();
@@ -44,7 +45,7 @@ export function LinesField({
     if (product)
       onChange([
         ...lines,
-        { productId: product.id, qty: 1, ...(hasPrices && { price: product.price }) },
+        { productId: product.id, qty: 1, ...(prices === 'listed' && { price: product.price }) },
       ]);
   }
 
@@ -74,7 +75,7 @@ export function LinesField({
             {...field('qty')}
             label={`${t('sales.quantity')} (${products.unitOf(line.productId)})`}
           />
-          {hasPrices && <NumberField {...field('price')} label={t('sales.price')} />}
+          {prices && <NumberField {...field('price')} label={t('sales.price')} />}
         </Columns>
         {warning ? <Notice text={warning} /> : null}
       </View>

@@ -56,7 +56,7 @@ export function TradeFields({ form, kind, warningFor }: Props) {
       />
       <LinesField
         {...form.field('lines')}
-        hasPrices
+        prices={kind === 'customer' ? 'listed' : 'typed'}
         errorAt={(path) => form.errorAt(`lines.${path}`)}
         warningFor={warningFor}
       />

@@ -94,7 +94,7 @@ test.each([
   ['Products and stock', 'Add product', { Name: 'Ghee', Price: '650' }, [], 'Ghee'],
   ['Customers', 'Add customer', { Name: 'Anil' }, [], 'Anil'],
   ['Suppliers', 'Add supplier', { Name: 'Feed mill' }, [], 'Feed mill'],
-  ['Purchases', 'Add purchase', {}, ['Add a product', 'Paneer'], 'Paneer 1 kg'],
+  ['Purchases', 'Add purchase', { Price: '90' }, ['Add a product', 'Paneer'], 'Paneer 1 kg'],
   [
     'Processing',
     'Add batch',

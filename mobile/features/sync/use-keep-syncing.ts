@@ -10,13 +10,13 @@ export function useKeepSyncing(): void {
   useEffect(() => {
     if (!sync) return;
     const stopSchedule = keepSyncing(sync, session.syncEvents);
-    const stopReconnects = device.onReconnect(() => void sync.run());
+    const stopWatching = device.onNetworkChange(() => void sync.run());
     const returns = AppState.addEventListener('change', (state) => {
       if (state === 'active') void sync.run();
     });
     return () => {
       stopSchedule();
-      stopReconnects();
+      stopWatching();
       returns.remove();
     };
   }, [device, session, sync]);

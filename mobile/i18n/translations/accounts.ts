@@ -3,7 +3,7 @@ export const accounts = {
   expenses: ['Expenses', 'खर्च'],
   addExpense: ['Add expense', 'खर्च जोड़ें'],
   editExpense: ['Edit expense', 'खर्च बदलें'],
-  noExpenses: ['No expenses in these days', 'इन दिनों कोई खर्च नहीं'],
+  noExpenses: ['No expenses in this period', 'इन दिनों कोई खर्च नहीं'],
   deleteExpense: ['It will no longer count in the totals.', 'यह अब जोड़ में नहीं आएगा।'],
   category: ['Category', 'मद'],
   usualCategories: ['Usual categories', 'आम मद'],
@@ -30,10 +30,7 @@ export const accounts = {
     failed: ['SMS failed', 'SMS नहीं गया'],
   },
   noReminder: ['No reminder sent', 'कोई SMS नहीं भेजा'],
-  upgradeForSms: [
-    'SMS reminders need the Pro plan. The owner can upgrade.',
-    'SMS के लिए प्रो प्लान चाहिए। मालिक प्लान बदल सकते हैं।',
-  ],
+  upgradeForSms: ['SMS reminders need the Pro plan.', 'SMS के लिए प्रो प्लान चाहिए।'],
 } as const;
 
 export const reports = {
@@ -41,7 +38,7 @@ export const reports = {
   sales: ['Sales report', 'बिक्री की रिपोर्ट'],
   collection: ['Collection summary', 'संग्रह की रिपोर्ट'],
   digital: ['Digital', 'डिजिटल'],
-  empty: ['Nothing in these days', 'इन दिनों कुछ नहीं'],
+  empty: ['Nothing in this period', 'इन दिनों कुछ नहीं'],
   emptyHint: ['Choose another period.', 'दूसरी अवधि चुनें।'],
   by: { days: ['By day', 'दिन के हिसाब से'], milkmen: ['By milkman', 'किसान के हिसाब से'] },
   highest: ['Highest day: {{figure}}', 'सबसे ज़्यादा: {{figure}}'],

@@ -123,7 +123,12 @@ export const payments = {
   pay: ['Pay', 'भुगतान करें'],
   balanceIs: ['Balance {{amount}}', 'शेष {{amount}}'],
   bulk: ['Bulk payment', 'एक साथ भुगतान'],
-  payAll: ['Pay {{amount}} to {{total}}', '{{total}} को {{amount}} दें'],
+  payAll_one: ['Pay {{amount}} to {{count}} milkman', '{{count}} किसान को {{amount}} दें'],
+  payAll_other: ['Pay {{amount}} to {{count}} milkmen', '{{count}} किसानों को {{amount}} दें'],
+  bulkMessage: [
+    'Mode: {{mode}}. Once recorded, these payments can only be voided one by one.',
+    'तरीका: {{mode}}। दर्ज होने के बाद ये भुगतान एक-एक करके ही रद्द हो सकेंगे।',
+  ],
   nobodyDue: ['Nobody is waiting to be paid', 'किसी का भुगतान बाकी नहीं'],
   nobodyDueHint: ['A balance appears here once a bill is final.', 'बिल फाइनल होने पर शेष यहां दिखेगा।'],
   void: ['Void this payment', 'यह भुगतान रद्द करें'],

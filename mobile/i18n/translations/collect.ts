@@ -70,7 +70,7 @@ export const register = {
   yes: ['Yes', 'हां'],
   finalBill: ['Final bill', 'फाइनल बिल'],
   deleted: ['Deleted entries', 'हटाई गई एंट्री'],
-  noneDeleted: ['No entry of these days was deleted', 'इन दिनों की कोई एंट्री नहीं हटाई गई'],
+  noneDeleted: ['No entry of this period was deleted', 'इन दिनों की कोई एंट्री नहीं हटाई गई'],
   entry: ['Entry', 'एंट्री'],
   correctEntry: ['Correct entry', 'एंट्री सुधारें'],
   deleteMessage: [

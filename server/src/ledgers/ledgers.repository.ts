@@ -48,13 +48,15 @@ export class LedgersRepository {
     { from, to }: Period,
   ): Promise<LedgerMovement[]> {
     return sql.rows(
-      `SELECT 'bill' AS kind, id, to_date AS date, net AS amount, number, NULL AS mode, NULL AS note
+      `SELECT 'bill' AS kind, id, to_date AS date, net AS amount, number, NULL AS mode, NULL AS note,
+         0 AS position
        FROM bills FORCE INDEX (by_milkman)
        WHERE business_id = ? AND milkman_id = ? AND status = 'final' AND to_date BETWEEN ? AND ?
        UNION ALL
-       SELECT 'payment', id, date, amount, NULL, mode, note FROM payments FORCE INDEX (by_milkman)
+       SELECT 'payment', id, date, amount, NULL, mode, note, position
+       FROM payments FORCE INDEX (by_milkman)
        WHERE business_id = ? AND milkman_id = ? AND voided = FALSE AND date BETWEEN ? AND ?
-       ORDER BY date, kind, id`,
+       ORDER BY date, position, number`,
       [businessId, milkmanId, from, to, businessId, milkmanId, from, to],
     );
   }

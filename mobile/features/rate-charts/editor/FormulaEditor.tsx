@@ -24,10 +24,18 @@ export function FormulaEditor(props: EditorProps) {
     snfFactor: chart.snfFactor ?? 0,
   });
   const finish = useFinishEditing(props, form.isDirty);
+  const formula = formulaSchema.isValidSync(form.values) ? formulaSchema.cast(form.values) : null;
+  const paysNothing = formula !== null && Object.values(formula).every((part) => part <= 0);
   return (
     <Screen
       title={chart.name}
-      footer={<Button label={t('common.save')} onPress={() => form.submit(finish)} />}
+      footer={
+        <Button
+          label={t('common.save')}
+          disabled={paysNothing}
+          onPress={() => form.submit(finish)}
+        />
+      }
     >
       <Body>
         <Text size="small" className="px-1">
@@ -38,9 +46,7 @@ export function FormulaEditor(props: EditorProps) {
             <SignedNumberField key={part} {...form.field(part)} label={t(`charts.${part}`)} />
           ))}
         </Columns>
-        {formulaSchema.isValidSync(form.values) && (
-          <SampleRates chart={{ ...chart, ...formulaSchema.cast(form.values) }} />
-        )}
+        {formula && <SampleRates chart={{ ...chart, ...formula }} />}
         <ProblemNotice problem={form.problem} />
       </Body>
     </Screen>

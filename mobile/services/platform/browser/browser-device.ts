@@ -34,9 +34,10 @@ export function browserDevice(serverUrl: string): Device {
     tokens,
     // A browser has no safer place. Only the PIN's hash goes here.
     secrets: sharedParts.preferences,
-    onReconnect(listener) {
-      window.addEventListener('online', listener);
-      return () => window.removeEventListener('online', listener);
+    onNetworkChange(listener) {
+      const events = ['online', 'offline'];
+      events.forEach((event) => window.addEventListener(event, listener));
+      return () => events.forEach((event) => window.removeEventListener(event, listener));
     },
     files: { pickChart: () => pickChart((asset) => asset.file), shareCsv: download },
     documents: browserDocuments,

@@ -32,10 +32,7 @@ export function phoneDevice(serverUrl: string): Device {
     openSqlite,
     secrets,
     tokens: storedJson<Tokens>(secrets, 'tokens'),
-    onReconnect: (listener) =>
-      NetInfo.addEventListener(({ isConnected }) => {
-        if (isConnected) listener();
-      }),
+    onNetworkChange: (listener) => NetInfo.addEventListener(listener),
     files: phoneFiles,
     documents: phoneDocuments,
     thermal: phonePrinting,
