@@ -214,6 +214,15 @@ test('litres over three times the last are saved after one question', async () =
   expect(entriesOn(phone).at(-1).qtyL).toBe(105);
 });
 
+test('litres that are not confirmed can be typed again at once', async () => {
+  const phone = await counter({ collections: [yesterday()] });
+  await keys('7> 105> 40 85>');
+  await tap('Not now');
+  await keys('10.5>');
+
+  expect(entriesOn(phone).at(-1).qtyL).toBe(10.5);
+});
+
 describe('a duplicate', () => {
   const afterSita = () => counter({ collections: [anEntry(sita)] });
 

@@ -1,6 +1,7 @@
 import {
   emptyTyping,
   rateMayBeOverrun,
+  roundTo,
   slipIn,
   typedValues,
   typingOf,
@@ -49,6 +50,8 @@ export function differs(draft: Draft, other: Draft): boolean {
   return contentOf(draft) !== contentOf(other);
 }
 
+const UNUSUAL_GROWTH = 3;
+
 /** What a draft means at this counter. */
 export function viewOf(draft: Draft, counter: Counter) {
   const { typing, pickedId } = draft;
@@ -68,6 +71,11 @@ export function viewOf(draft: Draft, counter: Counter) {
   });
 
   const slip = draft.ranIntoRate && /^\d$/.test(typing.keys.rate) ? 'digit_over' : slipIn(typing);
+  const litres = values.litres ?? 0;
+  const hasUnusualLitres =
+    last !== undefined &&
+    litres !== original?.qtyL &&
+    litres > roundTo(last.qtyL * UNUSUAL_GROWTH, 2);
   const hasDoubtfulRate = draft.ranIntoRate && rateMayBeOverrun(typing);
 
   const mayDeliver = Boolean(milkman && (milkman.active || milkman.id === original?.milkmanId));
@@ -96,6 +104,7 @@ export function viewOf(draft: Draft, counter: Counter) {
     missing,
     duplicate,
     slip,
+    hasUnusualLitres,
     hasDoubtfulRate,
   };
 }

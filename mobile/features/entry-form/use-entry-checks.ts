@@ -1,6 +1,5 @@
 import {
   actionBetween,
-  amountFor,
   formatRupees,
   isWithin,
   USUAL_RATE_RANGE,
@@ -14,8 +13,6 @@ import { useServices } from '@/store/hooks';
 import { cellText } from '../rate-charts/chart-wording';
 import type { Draft, DraftView } from './draft';
 import type { Counter } from './use-counter';
-
-const UNUSUAL_GROWTH = 3;
 
 /** Turns a complete draft into an entry, and knows what to ask about it first. */
 export function useEntryChecks(
@@ -60,10 +57,10 @@ export function useEntryChecks(
 
   function doubtsAbout(
     { qtyL, fat, snf, rate, rateOverridden }: Collection,
-    { last, hasDoubtfulRate }: DraftView,
+    { last, hasUnusualLitres, hasDoubtfulRate }: DraftView,
   ): string[] {
     const doubts = [];
-    if (last && qtyL !== original?.qtyL && qtyL > amountFor(last.qtyL, UNUSUAL_GROWTH)) {
+    if (last && hasUnusualLitres) {
       doubts.push(
         t('collect.unusualLitres', { litres: litresText(t, qtyL), last: litresText(t, last.qtyL) }),
       );

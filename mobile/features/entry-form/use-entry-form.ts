@@ -78,6 +78,8 @@ export function useEntryForm({ counter, initial, onDraft, onSaved }: EntryFormOp
     const ask = questionsFor(entry, view);
     isWaiting.current = true;
     if (!ask || (await ask())) await save(entry, typed);
+    // After a "no", the next digit should replace the doubted value.
+    else type((typing) => focusField(typing, view.hasUnusualLitres ? 'litres' : typing.field));
     isWaiting.current = false;
   }
 
