@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -16,6 +17,7 @@ import type { Services } from '@/services/services';
 import { identityOf } from '@/services/session';
 import { ServicesContext, useAppSelector, useSetting } from '@/store/hooks';
 import type { AppStore } from '@/store/store';
+import { StartNotice } from './StartNotice';
 
 export function App({ services, store }: { services: Services; store: AppStore }) {
   return (
@@ -55,7 +57,13 @@ function Shell() {
           {/* Hidden, not removed, so that half-typed work is still there after the lock. */}
           <View style={{ flex: 1, display: lock.isLocked ? 'none' : 'flex' }}>
             <SheetHost key={identity} isHidden={lock.isLocked}>
-              {lock.wasEverOpen && <Routes />}
+              <ErrorBoundary
+                fallbackRender={({ resetErrorBoundary }) => (
+                  <StartNotice stage="crashed" onRetry={resetErrorBoundary} />
+                )}
+              >
+                {lock.wasEverOpen && <Routes />}
+              </ErrorBoundary>
             </SheetHost>
             <ToastHost />
           </View>

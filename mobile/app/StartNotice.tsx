@@ -5,8 +5,8 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { Themed } from '@/components/theme';
 
 interface Props {
-  stage: 'elsewhere' | 'failed';
-  onRetry: () => Promise<void>;
+  stage: 'elsewhere' | 'failed' | 'crashed';
+  onRetry: () => unknown;
 }
 
 export function StartNotice({ stage, onRetry }: Props) {
@@ -15,11 +15,11 @@ export function StartNotice({ stage, onRetry }: Props) {
     <Themed className="flex-1">
       <View className="flex-1 items-center bg-surface">
         <EmptyState
-          icon={stage === 'failed' ? 'alert-circle-outline' : 'browsers-outline'}
+          icon={stage === 'elsewhere' ? 'browsers-outline' : 'alert-circle-outline'}
           title={t(`common.start.${stage}`)}
           hint={t(`common.start.${stage}Hint`)}
         >
-          {stage === 'failed' && <Button label={t('common.retry')} onPress={onRetry} />}
+          {stage !== 'elsewhere' && <Button label={t('common.retry')} onPress={onRetry} />}
         </EmptyState>
       </View>
     </Themed>

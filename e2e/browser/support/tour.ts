@@ -68,6 +68,9 @@ export async function tour({ app, server }, settings, visit) {
   await page.getByRole('dialog').getByRole('textbox').first().pressSequentially('4085');
   await stopAt('lookup');
 
+  await app.tap(/^(Close|बंद करें)$/, /^(Avg FAT|औसत फैट)$/);
+  await stopAt('shift-summary');
+
   for (const address of PLAIN_ADDRESSES) await app.goTo(address).then(() => stopAt(address));
   for (const [list, addresses] of Object.entries(RECORD_ADDRESSES)) {
     const [{ id }] = (await owner.get(`/${list}`)).items;

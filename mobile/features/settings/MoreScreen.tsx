@@ -1,4 +1,4 @@
-import { can } from '@dohani/domain';
+import { can, tabsFor } from '@dohani/domain';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/buttons/Button';
@@ -7,6 +7,7 @@ import { ChoiceField } from '@/components/fields/Choices';
 import { Screen } from '@/components/layout/Screen';
 import { ListHeading } from '@/components/lists/ListRow';
 import { LinkRow } from '@/components/navigation/LinkRow';
+import { useGo } from '@/components/navigation/use-go';
 import { Text } from '@/components/Text';
 import { dotted } from '@/i18n/wording';
 import { useMember, useServices, useSetting } from '@/store/hooks';
@@ -78,20 +79,18 @@ export function MoreScreen() {
 function SignOutButton() {
   const { t } = useTranslation();
   const { session } = useServices();
+  const go = useGo();
   const confirm = useConfirm();
+  const [firstTab = 'More'] = tabsFor(useMember().role);
   const count = useUnsentCountsQuery().data?.unsent ?? 0;
 
   async function signOut() {
     const message = count > 0 ? t('settings.unsent', { count }) : t('settings.signOutMessage');
-    if (
-      await confirm({
-        title: t('settings.signOutTitle'),
-        message,
-        action: t('settings.signOut'),
-        isDestructive: true,
-      })
-    )
-      await session.signOut();
+    const question = { title: t('settings.signOutTitle'), message, action: t('settings.signOut') };
+    if (!(await confirm({ ...question, isDestructive: true }))) return;
+    // The web version keeps its address, and the next sign-in should not start on More.
+    go.navigate('Home', { screen: firstTab });
+    await session.signOut();
   }
   return (
     <Button look="danger" icon="log-out-outline" label={t('settings.signOut')} onPress={signOut} />

@@ -57,6 +57,8 @@ export const common = {
       'Use that tab, or close it and this one will take over.',
       'वही टैब चलाएं, या उसे बंद करें तो यह टैब चल पड़ेगा।',
     ],
+    crashed: ['Something went wrong', 'कुछ गड़बड़ हो गई'],
+    crashedHint: ['All that was saved is safe.', 'जो सेव हो चुका है, वह सुरक्षित है।'],
     failed: ['Dohani could not open', 'दोहनी खुल नहीं पाई'],
     failedHint: [
       'Nothing was deleted. Free some space on this device and try again.',
