@@ -5,6 +5,6 @@ import { becomeOnlyTab } from '@/services/platform/browser/only-tab';
 import './global.css';
 
 // The server that serves the web version is its API, unless another is named.
-const serverUrl = (process.env.EXPO_PUBLIC_WEB_SERVER_URL as string | undefined) ?? location.origin;
+const serverUrl = process.env.EXPO_PUBLIC_WEB_SERVER_URL ?? location.origin;
 
 registerRootComponent(createApp(browserDevice(serverUrl), becomeOnlyTab));

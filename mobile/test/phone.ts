@@ -18,7 +18,7 @@ export function newPhone(api = memoryApi()) {
     documents: { sharePdf: jest.fn(async () => {}), print: jest.fn(async () => {}) },
     thermal: fakeThermalPrinting(),
     passkeys: { signIn: jest.fn(), add: jest.fn(async () => {}) },
-    biometrics: { isAvailable: jest.fn(async () => false), confirm: jest.fn() },
+    biometrics: { isAvailable: jest.fn(async () => false), confirm: jest.fn(async () => false) },
   });
 }
 

@@ -15,14 +15,12 @@ export async function billAndPay(owner: ApiUser, period: Period, share = 1): Pro
   const owed = (await owner.get<Page<MilkmanBalance>>('/balances')).items.filter(
     ({ balance }) => balance > 0,
   );
-  const payments = owed
-    .slice(-Math.ceil(owed.length * share))
-    .map(({ milkmanId, balance }) => ({
-      id: randomUUID(),
-      partyId: milkmanId,
-      amount: balance,
-      balance,
-    }));
+  const payments = owed.slice(-Math.ceil(owed.length * share)).map(({ milkmanId, balance }) => ({
+    id: randomUUID(),
+    partyId: milkmanId,
+    amount: balance,
+    balance,
+  }));
   await owner.post('/payments/bulk', {
     batchId: randomUUID(),
     date: addDays(period.to, 1),

@@ -1,6 +1,7 @@
 import { cycleBefore, cycleOf, monthOf, type Period } from '@dohani/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { periodText } from '@/i18n/wording';
 import { useToday } from '@/store/hooks';
 import { Button } from '../buttons/Button';
@@ -35,6 +36,13 @@ export function PeriodChip({ value, onChange }: Props) {
     />
   );
 }
+
+/** For a list whose only filter is its period. */
+export const PeriodBar = (props: Props) => (
+  <View className="flex-row px-3 pb-2">
+    <PeriodChip {...props} />
+  </View>
+);
 
 const PRESETS = ['today', 'thisCycle', 'lastCycle', 'thisMonth'] as const;
 

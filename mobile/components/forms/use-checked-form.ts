@@ -30,7 +30,8 @@ export function useCheckedForm<Schema extends AnyObjectSchema>(
     defaultValues: defaults,
   });
   const { errors, isDirty, isSubmitted, isSubmitting } = formState;
-  const values = useWatch({ control }) as Values;
+  const watched = useWatch<Loose>({ control });
+  const values = watched as Values;
 
   function errorAt(path: string): string | undefined {
     const code = (get(errors, path) as FieldError | undefined)?.message;

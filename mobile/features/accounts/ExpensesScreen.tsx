@@ -1,9 +1,8 @@
 import { formatRupees, monthOf, sum } from '@dohani/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PeriodChip } from '@/components/fields/PeriodChip';
+import { PeriodBar } from '@/components/fields/PeriodChip';
 import { Facts } from '@/components/layout/Facts';
-import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { Toolbar } from '@/components/layout/Toolbar';
 import { itemsIn, List } from '@/components/lists/List';
@@ -33,11 +32,7 @@ export function ExpensesScreen() {
   ];
   return (
     <Screen title={t('accounts.expenses')}>
-      <Toolbar>
-        <Row>
-          <PeriodChip value={period} onChange={setPeriod} />
-        </Row>
-      </Toolbar>
+      <PeriodBar value={period} onChange={setPeriod} />
       <List
         query={useExpensesInfiniteQuery(period)}
         header={

@@ -1,10 +1,8 @@
 import { monthOf } from '@dohani/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PeriodChip } from '@/components/fields/PeriodChip';
-import { Row } from '@/components/layout/Row';
+import { PeriodBar } from '@/components/fields/PeriodChip';
 import { Screen } from '@/components/layout/Screen';
-import { Toolbar } from '@/components/layout/Toolbar';
 import { List } from '@/components/lists/List';
 import { shiftText } from '@/i18n/wording';
 import { useToday } from '@/store/hooks';
@@ -18,11 +16,7 @@ export function DeletedEntriesScreen() {
   const [period, setPeriod] = useState(monthOf(useToday()));
   return (
     <Screen title={t('register.deleted')}>
-      <Toolbar>
-        <Row>
-          <PeriodChip value={period} onChange={setPeriod} />
-        </Row>
-      </Toolbar>
+      <PeriodBar value={period} onChange={setPeriod} />
       <List
         query={useDeletedEntriesInfiniteQuery({ ...period, deleted: true })}
         empty={{ icon: 'trash-outline', title: t('register.noneDeleted') }}

@@ -2,8 +2,7 @@ import { formatRupees, monthOf, type CollectionReport } from '@dohani/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choices } from '@/components/fields/Choices';
-import { PeriodChip } from '@/components/fields/PeriodChip';
-import { Row } from '@/components/layout/Row';
+import { PeriodBar } from '@/components/fields/PeriodChip';
 import { Screen } from '@/components/layout/Screen';
 import { Toolbar } from '@/components/layout/Toolbar';
 import { List } from '@/components/lists/List';
@@ -28,11 +27,7 @@ export function CollectionReportScreen() {
 
   return (
     <Screen title={t('reports.collection')}>
-      <Toolbar>
-        <Row>
-          <PeriodChip value={period} onChange={setPeriod} />
-        </Row>
-      </Toolbar>
+      <PeriodBar value={period} onChange={setPeriod} />
       <List<CollectionReport[Grouping][number]>
         query={{ ...query, currentData: report?.[grouping] }}
         empty={{

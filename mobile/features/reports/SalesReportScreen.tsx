@@ -1,9 +1,8 @@
 import { formatRupees, monthOf, type SalesSplit } from '@dohani/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PeriodChip } from '@/components/fields/PeriodChip';
+import { PeriodBar } from '@/components/fields/PeriodChip';
 import { Facts } from '@/components/layout/Facts';
-import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { Toolbar } from '@/components/layout/Toolbar';
 import { List } from '@/components/lists/List';
@@ -26,11 +25,7 @@ export function SalesReportScreen() {
 
   return (
     <Screen title={t('reports.sales')}>
-      <Toolbar>
-        <Row>
-          <PeriodChip value={period} onChange={setPeriod} />
-        </Row>
-      </Toolbar>
+      <PeriodBar value={period} onChange={setPeriod} />
       <List
         query={{ ...query, currentData: report?.days }}
         empty={{

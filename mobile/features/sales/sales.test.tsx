@@ -87,7 +87,7 @@ test('a sale can be corrected', async () => {
 test('a sale can be deleted', async () => {
   await shop({ sales: [sale] }, 'All sales', 'Meena', 'Delete', 'Delete');
 
-  expect(shown('No sales in these days')).toBeOnTheScreen();
+  expect(shown('No sales in this period')).toBeOnTheScreen();
 });
 
 test.each([
