@@ -30,11 +30,10 @@ export function useCheckedForm<Schema extends AnyObjectSchema>(
     defaultValues: defaults,
   });
   const { errors, isDirty, isSubmitted, isSubmitting } = formState;
-  const watched = useWatch<Loose>({ control });
-  const values = watched as Values;
+  const values = useWatch({ control }) as Values;
 
   function errorAt(path: string): string | undefined {
-    const code = (get(errors, path) as FieldError | undefined)?.message;
+    const code = get<typeof errors, FieldError | undefined>(errors, path)?.message;
     return code ? t(`problems.${isProblemCode(code) ? code : 'wrong_type'}`) : undefined;
   }
 
