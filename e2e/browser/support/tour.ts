@@ -52,6 +52,7 @@ export async function tour({ app, server }, settings, visit) {
     await app.field(/^6/).waitFor({ state: 'hidden' });
   }
 
+  await page.emulateMedia({ colorScheme: settings.theme });
   await app.goTo('');
   await stopAt('language');
   await page.evaluate((json) => localStorage.setItem('settings', json), JSON.stringify(settings));
