@@ -1,4 +1,7 @@
 import { fileURLToPath } from 'node:url';
+import { generateBills } from '@dohani/dev/demo/bills';
+import { chanceFrom } from '@dohani/dev/demo/chance';
+import { anEntry, pushAll, setUpCentre } from '@dohani/dev/demo/milk';
 import { addDays, dayOf } from '@dohani/domain';
 import { expect } from '@playwright/test';
 import { appIn } from './support/app.js';
@@ -106,4 +109,57 @@ test('a slip is printed from a frame of its own, with the logo', async ({ app, d
     'srcdoc',
     /<img alt="" src="data:image.*Ramesh.*₹380.00/s,
   );
+});
+
+test.describe('a list of 450 bills', () => {
+  test.beforeEach(async ({ app, dairy: { owner, email } }) => {
+    const chance = chanceFrom('bills');
+    const date = '2026-12-01';
+    const farmers = await setUpCentre(owner, chance, 450);
+    await pushAll(
+      owner,
+      'collection',
+      farmers.map((each) => anEntry(chance, each, { date, shift: 'AM' })),
+    );
+    await generateBills(owner, { from: date, to: date });
+    await app.signIn(email);
+  });
+
+  test('loads no further page behind another screen', async ({ app, page }) => {
+    const furtherPages = [];
+    page.on(
+      'request',
+      (request) => request.url().includes('after=') && furtherPages.push(request.url()),
+    );
+
+    await app.tap('Bills', '2026-27/0001', 'Finalize', 'Finalize');
+    await expect(app.text('Final')).toBeVisible();
+
+    expect(furtherPages).toEqual([]);
+  });
+
+  test('is where it was left after coming back', async ({ app, page }) => {
+    await app.tap('Bills');
+    await app.text('2026-27/0001').hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 300);
+      await expect(app.text('2026-27/0050')).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [0] });
+
+    await app.tap('2026-27/0050');
+    await app.button('Finalize').waitFor();
+    await app.tap('Back');
+
+    await expect(app.text('2026-27/0050')).toBeInViewport();
+  });
+
+  test('scrolls to its last page after coming back', async ({ app, page }) => {
+    await app.tap('Bills', '2026-27/0001', 'Back');
+    await app.text('2026-27/0001').hover();
+
+    await expect(async () => {
+      await page.mouse.wheel(0, 10_000);
+      await expect(app.text('2026-27/0450')).toBeVisible({ timeout: 200 });
+    }).toPass();
+  });
 });

@@ -14,6 +14,7 @@ import { SignInScreen } from '@/features/sign-in/SignInScreen';
 import { FirstSyncGate } from '@/features/sync/FirstSyncGate';
 import { useKeepSyncing } from '@/features/sync/use-keep-syncing';
 import { MemberContext, useAppSelector, useSetting } from '@/store/hooks';
+import { HiddenBehind } from './HiddenBehind';
 import { STACK } from './stack';
 import { TAB_PATHS, Tabs } from './Tabs';
 
@@ -56,7 +57,14 @@ function MemberRoutes({ member }: { member: MemberAccount }) {
             onStateChange={useDismissSheets()}
             documentTitle={{ formatter: () => t('common.appName') }}
           >
-            <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+            <Stack.Navigator
+              screenOptions={{
+                headerShown: false,
+                cardStyle: { flex: 1 },
+                detachPreviousScreen: Platform.OS !== 'web',
+              }}
+              screenLayout={({ children }) => <HiddenBehind>{children}</HiddenBehind>}
+            >
               <Stack.Screen name="Home" component={Tabs} />
               {allowed.map(([name, { component }]) => (
                 <Stack.Screen key={name} name={name} component={component as ComponentType} />

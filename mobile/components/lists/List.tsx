@@ -40,6 +40,8 @@ export function List<Item>({
 }: Props<Item>) {
   const { session } = useServices();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  // Behind the lock a list has no height, so it seems to be at its end and would load every page.
+  const [isShown, setIsShown] = useState(true);
 
   const adding = useAction(add ? add.onPress : undefined);
 
@@ -63,7 +65,10 @@ export function List<Item>({
   function draw(data: Items<Item>) {
     const items = itemsIn(data).filter(keep);
     return (
-      <View className="flex-1">
+      <View
+        className="flex-1"
+        onLayout={(event) => setIsShown(event.nativeEvent.layout.height > 0)}
+      >
         <FlashList
           data={items}
           tabIndex={0}
@@ -80,7 +85,7 @@ export function List<Item>({
           maintainVisibleContentPosition={{ disabled: true }}
           refreshing={isRefreshing}
           onRefresh={() => void refresh()}
-          onEndReached={() => query.hasNextPage && query.fetchNextPage?.()}
+          onEndReached={() => isShown && query.hasNextPage && query.fetchNextPage?.()}
         />
         {add && items.length > 0 && (
           <Pressable
