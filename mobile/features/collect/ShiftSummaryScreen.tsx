@@ -1,15 +1,22 @@
 import { addDays, MILK_TYPES, totalsOf, type Collection } from '@dohani/domain';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Loaded } from '@/components/feedback/Loaded';
 import { Screen } from '@/components/layout/Screen';
+import { List } from '@/components/lists/List';
 import { ListHeading, ListRow } from '@/components/lists/ListRow';
-import { Text } from '@/components/Text';
 import type { ScreenProps } from '@/constants/screens';
 import { readingsText, shiftText } from '@/i18n/wording';
 import { useShiftEntriesQuery } from '../entry-form/queries';
 import { useMilkmanLabel } from '../milkmen/queries';
 import { MilkTotalsBar } from '../register/MilkTotalsBar';
+
+/** One of yesterday's entries for each milkman who has none today. */
+function absentees(today: Collection[], yesterday: Collection[]): Collection[] {
+  const absent = new Map(yesterday.map((entry) => [entry.milkmanId, entry]));
+  today.forEach((entry) => absent.delete(entry.milkmanId));
+  return [...absent.values()].reverse();
+}
 
 export function ShiftSummaryScreen({ route }: ScreenProps<'ShiftSummary'>) {
   const { t } = useTranslation();
@@ -27,41 +34,34 @@ export function ShiftSummaryScreen({ route }: ScreenProps<'ShiftSummary'>) {
     </View>
   );
 
-  function drawAbsent(entries: Collection[], earlier: Collection[]) {
-    const absent = new Map(earlier.map((entry) => [entry.milkmanId, entry]));
-    entries.forEach((entry) => absent.delete(entry.milkmanId));
-    if (absent.size === 0)
-      return (
-        <Text size="small" className="p-3">
-          {t('collect.nobodyAbsent')}
-        </Text>
-      );
-    return [...absent.values()]
-      .reverse()
-      .map((entry) => (
-        <ListRow
-          key={entry.id}
-          {...milkmanLabel(entry.milkmanId)}
-          subtitle={readingsText(t, entry)}
-        />
-      ));
-  }
+  const header = (entries: Collection[]) => (
+    <View>
+      {subtotal(t('collect.allMilk'), entries, shiftText(t, { date, shift }))}
+      {MILK_TYPES.map((type) =>
+        subtotal(
+          t(`milk.type.${type}`),
+          entries.filter((entry) => entry.milkType === type),
+        ),
+      )}
+      <ListHeading title={t('collect.absent')} />
+    </View>
+  );
 
   return (
     <Screen title={t('collect.summary')}>
       <Loaded query={today}>
         {(entries) => (
-          <ScrollView tabIndex={0}>
-            {subtotal(t('collect.allMilk'), entries, shiftText(t, { date, shift }))}
-            {MILK_TYPES.map((type) =>
-              subtotal(
-                t(`milk.type.${type}`),
-                entries.filter((entry) => entry.milkType === type),
-              ),
+          <List
+            query={{
+              ...yesterday,
+              currentData: yesterday.currentData && absentees(entries, yesterday.currentData),
+            }}
+            header={header(entries)}
+            empty={{ icon: 'checkmark-done', title: t('collect.nobodyAbsent') }}
+            row={(entry) => (
+              <ListRow {...milkmanLabel(entry.milkmanId)} subtitle={readingsText(t, entry)} />
             )}
-            <ListHeading title={t('collect.absent')} />
-            <Loaded query={yesterday}>{(earlier) => drawAbsent(entries, earlier)}</Loaded>
-          </ScrollView>
+          />
         )}
       </Loaded>
     </Screen>

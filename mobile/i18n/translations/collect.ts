@@ -54,7 +54,7 @@ export const collect = {
   summary: ['Shift summary', 'शिफ्ट का हिसाब'],
   allMilk: ['All milk', 'कुल दूध'],
   absent: ['Came yesterday, not yet today', 'कल आए थे, आज अभी नहीं'],
-  nobodyAbsent: ['Nobody from yesterday is missing.', 'कल वालों में से कोई बाकी नहीं।'],
+  nobodyAbsent: ['Nobody from yesterday is missing', 'कल वालों में से कोई बाकी नहीं'],
 } as const;
 
 export const register = {
